@@ -1,0 +1,34 @@
+import type { Coordinates } from '@/core/geo/coordinates';
+import type { LocalizedText } from '@/core/i18n/language';
+import type { OperatorId } from '@/features/catalog/domain/models';
+
+/** A copy of a stop's details, to show and repair a leg if the catalog changes. */
+export interface SavedStop extends Coordinates {
+  readonly name: LocalizedText;
+}
+
+export interface JourneyLeg {
+  readonly index: number;
+  readonly routeId: string;
+  readonly routeNumber: string;
+  readonly operatorId: OperatorId;
+  readonly routeDestName: LocalizedText;
+  readonly boardStopId: string;
+  readonly boardStopIndex: number;
+  readonly boardStop: SavedStop;
+  readonly alightStopId: string;
+  readonly alightStopIndex: number;
+  readonly alightStop: SavedStop;
+  readonly rideMinutesEstimate: number;
+}
+
+export interface Journey {
+  readonly id: string;
+  readonly name: string;
+  readonly originStopId: string;
+  readonly destStopId: string;
+  readonly legs: readonly JourneyLeg[];
+  readonly createdAt: string;
+  readonly updatedAt: string;
+  readonly sortOrder: number;
+}
