@@ -1,0 +1,171 @@
+import type { Result } from 'neverthrow';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DeviceStore } from '@/core/device/device-store';
+import type { StorageError } from '@/core/storage/stored-value';
+import type { ClockStore } from '@/core/time/clock-store';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time/durations';
+
+import type { Catalog } from '../domain/catalog';
+import type { CatalogRepository } from '../domain/catalog-repository';
+import { FEED_IDS, type FeedId } from '../domain/models';
+
+/** Lets the first screen and its ETA requests finish before a refresh. */
+const START_DELAY_MS = 3 * SECOND_MS;
+const CHECK_INTERVAL_MS = MINUTE_MS;
+const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS] as const;
+const MAX_RETRY_DELAY_MS = 2 * HOUR_MS;
+
+export interface CatalogState {
+  readonly catalog: Catalog;
+  /** The feeds that the catalog has no data of. */
+  readonly missingFeedIds: readonly FeedId[];
+  /** `failed` lasts until the feeds that failed are refreshed. */
+  readonly refreshStatus: 'idle' | 'refreshing' | 'failed';
+  readonly load: () => Promise<void>;
+  /** Refreshes daily while online in the foreground. Returns the stop function. */
+  readonly start: () => () => void;
+  /** Refreshes the feeds that lack today's data, ignoring the retry delay. */
+  readonly retryRefresh: () => Promise<void>;
+  /** Call when a route is opened. A failure leaves the route as it is. */
+  readonly refreshRoute: (routeId: string) => Promise<void>;
+  readonly setSavedRouteIds: (routeIds: readonly string[]) => void;
+  readonly clear: () => Promise<Result<void, StorageError>>;
+}
+
+export type CatalogStore = StoreApi<CatalogState>;
+
+interface CatalogStoreOptions {
+  readonly catalogRepository: CatalogRepository;
+  readonly clockStore: ClockStore;
+  readonly deviceStore: DeviceStore;
+}
+
+interface FeedFailure {
+  readonly failureCount: number;
+  readonly failedAtMs: number;
+}
+
+function isRetryDue(failure: FeedFailure | undefined, nowMs: number): boolean {
+  if (failure === undefined) return true;
+  const delayMs =
+    RETRY_DELAYS_MS[failure.failureCount - 1] ?? MAX_RETRY_DELAY_MS;
+  // The absolute value keeps a clock that is set back from blocking retries.
+  return Math.abs(nowMs - failure.failedAtMs) >= delayMs;
+}
+
+function deriveState(
+  catalog: Catalog
+): Pick<CatalogState, 'catalog' | 'missingFeedIds'> {
+  return {
+    catalog,
+    missingFeedIds: FEED_IDS.filter(
+      (feedId) => catalog.fetchedAtByFeed[feedId] === undefined
+    ),
+  };
+}
+
+export function createCatalogStore({
+  catalogRepository,
+  clockStore,
+  deviceStore,
+}: CatalogStoreOptions): CatalogStore {
+  const failures = new Map<FeedId, FeedFailure>();
+  let savedRouteIds: readonly string[] = [];
+  let pendingRefresh: Promise<void> | undefined;
+
+  const getNowMs = (): number => clockStore.getState().getNowMs();
+
+  return createStore<CatalogState>()((set, get) => {
+    function publishCatalog(): void {
+      const catalog = catalogRepository.getCatalog();
+      if (catalog !== get().catalog) set(deriveState(catalog));
+    }
+
+    async function refreshFeed(feedId: FeedId): Promise<void> {
+      const result = await catalogRepository.refreshFeed(feedId, {
+        nowMs: getNowMs(),
+        savedRouteIds,
+      });
+      if (result.isOk()) {
+        failures.delete(feedId);
+      } else {
+        const failureCount = (failures.get(feedId)?.failureCount ?? 0) + 1;
+        failures.set(feedId, { failureCount, failedAtMs: getNowMs() });
+      }
+      publishCatalog();
+    }
+
+    async function refreshFeeds(feedIds: readonly FeedId[]): Promise<void> {
+      if (pendingRefresh || feedIds.length === 0) return pendingRefresh;
+      pendingRefresh = Promise.all(feedIds.map(refreshFeed)).then(() => {
+        pendingRefresh = undefined;
+        set({ refreshStatus: failures.size > 0 ? 'failed' : 'idle' });
+      });
+      set({ refreshStatus: 'refreshing' });
+      return pendingRefresh;
+    }
+
+    function refreshDueFeeds(): void {
+      const { isForeground, isOnline } = deviceStore.getState();
+      if (!isForeground || !isOnline) return;
+      const nowMs = getNowMs();
+      void refreshFeeds(
+        catalogRepository
+          .getDueFeedIds(nowMs)
+          .filter((feedId) => isRetryDue(failures.get(feedId), nowMs))
+      );
+    }
+
+    return {
+      ...deriveState(catalogRepository.getCatalog()),
+      refreshStatus: 'idle',
+
+      load: async () => {
+        await catalogRepository.load();
+        publishCatalog();
+      },
+
+      start: () => {
+        let timer: ReturnType<typeof setTimeout> | undefined;
+
+        function scheduleCheck(delayMs: number): void {
+          clearTimeout(timer);
+          if (!deviceStore.getState().isForeground) return;
+          timer = setTimeout(() => {
+            refreshDueFeeds();
+            scheduleCheck(CHECK_INTERVAL_MS);
+          }, delayMs);
+        }
+
+        scheduleCheck(START_DELAY_MS);
+        const unsubscribe = deviceStore.subscribe(() =>
+          scheduleCheck(START_DELAY_MS)
+        );
+        return () => {
+          unsubscribe();
+          clearTimeout(timer);
+        };
+      },
+
+      retryRefresh: () =>
+        refreshFeeds(catalogRepository.getDueFeedIds(getNowMs())),
+
+      refreshRoute: async (routeId) => {
+        if (!deviceStore.getState().isOnline) return;
+        await catalogRepository.refreshRoute(routeId, getNowMs());
+        publishCatalog();
+      },
+
+      setSavedRouteIds: (routeIds) => {
+        savedRouteIds = routeIds;
+      },
+
+      clear: async () => {
+        const result = await catalogRepository.clear();
+        publishCatalog();
+        return result;
+      },
+    };
+  });
+}
