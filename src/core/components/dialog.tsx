@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '../theme/theme';
+import { radius, spacing } from '../theme/tokens';
+import { AppText } from './app-text';
+import { Button, type ButtonAction } from './button';
+import { FloatingPanel } from './floating-panel';
+
+const MAX_DIALOG_WIDTH = 402;
+
+interface DialogProps {
+  readonly title: string;
+  readonly message?: string;
+  /** Stacked in order, tinted by default. They do not close the dialog. */
+  readonly actions: readonly ButtonAction[];
+  /** Called for a tap on the scrim and for Android's back button. */
+  readonly onDismiss: () => void;
+  /** `bottom` suits a menu or a long body, within reach of the thumb. */
+  readonly placement?: 'center' | 'bottom';
+  readonly children?: ReactNode;
+}
+
+/** A modal panel that is open while it is mounted. It scrolls when too tall. */
+export function Dialog({
+  title,
+  message,
+  actions,
+  onDismiss,
+  placement = 'center',
+  children,
+}: DialogProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          style={StyleSheet.absoluteFill}
+          onPress={onDismiss}
+        />
+        <View
+          style={[
+            styles.frame,
+            styles[placement],
+            { marginTop: insets.top, marginBottom: insets.bottom },
+          ]}
+        >
+          <FloatingPanel style={styles.panel} onAccessibilityEscape={onDismiss}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <AppText role="heading" variant="cardTitle" maxScale={1.6}>
+                {title}
+              </AppText>
+              {message !== undefined && (
+                <AppText variant="secondary">{message}</AppText>
+              )}
+              {children}
+              <View style={styles.actions}>
+                {actions.map((action) => (
+                  <Button key={action.label} variant="tinted" {...action} />
+                ))}
+              </View>
+            </ScrollView>
+          </FloatingPanel>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    padding: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  center: { justifyContent: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+  panel: {
+    width: '100%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    flexShrink: 1,
+    borderRadius: radius.sheet,
+  },
+  content: { padding: 20, gap: spacing.sm },
+  actions: { marginTop: spacing.sm, gap: spacing.sm },
+}));
