@@ -58,7 +58,10 @@ export interface Catalog {
   readonly listStopPositions: () => readonly Pick<Stop, 'id' | 'lat' | 'lng'>[];
   /** Matches a number prefix in any case, spacing or character width. */
   readonly searchRoutes: (query: string) => RouteSearchResult;
-  /** Matches a name in any of the three scripts; best matches first. */
+  /**
+   * Matches a name in any of the three scripts; best matches first. A result
+   * has the name of the stop that matched.
+   */
   readonly searchStops: (query: string, limit: number) => readonly StopGroup[];
 
   /** Returns the road geometry, which can extend past the end stops. */

@@ -90,4 +90,8 @@ export interface FeedNetwork {
   readonly fetchedAt: string;
   readonly stops: readonly Stop[];
   readonly routes: readonly Route[];
+  /** Only the minibus feed publishes timetables. */
+  readonly timetablesByRouteId?: Readonly<
+    Record<string, readonly HeadwayBand[]>
+  >;
 }

@@ -1,0 +1,219 @@
+import type { LocalizedText } from '@/core/i18n/language';
+
+import { compareStrings } from '../domain/collections';
+import type {
+  Direction,
+  FeedId,
+  FeedNetwork,
+  MinibusRegion,
+  OperatorId,
+  Route,
+  Stop,
+} from '../domain/models';
+import { groupRouteVariants } from '../domain/route-variants';
+import { estimateStopHeadings } from '../domain/stop-headings';
+import { decodeTimetable, encodeTimetable } from './timetable-codec';
+
+export const PACKED_FEED_VERSION = 1;
+
+export const MICRODEGREES_PER_DEGREE = 1e6;
+
+/** Columns, sorted by latitude so that a radius query reads one slice. */
+export interface PackedStops {
+  /** Ends with the ids that routes list but that have no record. */
+  readonly ids: readonly string[];
+  readonly latMicrodegrees: readonly number[];
+  readonly lngMicrodegrees: readonly number[];
+  readonly englishNames: readonly string[];
+  readonly traditionalNames: readonly string[];
+  /** Empty where it equals the Traditional name. */
+  readonly simplifiedNames: readonly string[];
+  /** The direction of travel in degrees; null without a route. */
+  readonly headings: readonly (number | null)[];
+  /** For each id, the routes that call there. */
+  readonly routeIndexes: readonly (readonly number[])[];
+}
+
+/** Columns, with the variants of a route direction adjacent. */
+export interface PackedRoutes {
+  readonly ids: readonly string[];
+  readonly operatorIds: readonly OperatorId[];
+  readonly numbers: readonly string[];
+  readonly directions: readonly Direction[];
+  readonly serviceTypes: readonly string[];
+  readonly feedRouteIds: readonly string[];
+  readonly regions: readonly (MinibusRegion | null)[];
+  readonly circularFlags: readonly boolean[];
+  /** Indexes into `terminusNames`. */
+  readonly originIndexes: readonly number[];
+  readonly destIndexes: readonly number[];
+  readonly terminusNames: readonly LocalizedText[];
+  readonly stopIndexes: readonly (readonly number[])[];
+  /** The index of each route direction's regular service, ascending. */
+  readonly primaryIndexes: readonly number[];
+}
+
+/** One feed's network as JSON that loads without sorting or indexing. */
+export interface PackedFeed {
+  readonly version: number;
+  readonly feedId: FeedId;
+  readonly fetchedAt: string;
+  readonly stops: PackedStops;
+  readonly routes: PackedRoutes;
+  readonly timetablesByRouteId?: Readonly<Record<string, string>>;
+}
+
+function mapValues<Input, Output>(
+  record: Readonly<Record<string, Input>>,
+  mapValue: (value: Input) => Output
+): Record<string, Output> {
+  return Object.fromEntries(
+    Object.entries(record).map(([key, value]) => [key, mapValue(value)])
+  );
+}
+
+function toMicrodegrees(degrees: number): number {
+  return Math.round(degrees * MICRODEGREES_PER_DEGREE);
+}
+
+function packStops(
+  network: FeedNetwork,
+  routes: readonly Route[]
+): PackedStops {
+  const stopsById = new Map(network.stops.map((stop) => [stop.id, stop]));
+  const stops = [...stopsById.values()].sort(
+    (first, second) =>
+      toMicrodegrees(first.lat) - toMicrodegrees(second.lat) ||
+      compareStrings(first.id, second.id)
+  );
+  const routeIndexesById = new Map(stops.map(({ id }) => [id, [] as number[]]));
+  routes.forEach((route, routeIndex) => {
+    for (const stopId of new Set(route.stopIds)) {
+      const routeIndexes = routeIndexesById.get(stopId);
+      if (routeIndexes) routeIndexes.push(routeIndex);
+      else routeIndexesById.set(stopId, [routeIndex]);
+    }
+  });
+  const headings = estimateStopHeadings(network);
+
+  return {
+    ids: [...routeIndexesById.keys()],
+    latMicrodegrees: stops.map(({ lat }) => toMicrodegrees(lat)),
+    lngMicrodegrees: stops.map(({ lng }) => toMicrodegrees(lng)),
+    englishNames: stops.map(({ name }) => name.en),
+    traditionalNames: stops.map(({ name }) => name['zh-Hant']),
+    simplifiedNames: stops.map(({ name }) =>
+      name['zh-Hans'] === name['zh-Hant'] ? '' : name['zh-Hans']
+    ),
+    headings: stops.map(({ id }) => headings.get(id) ?? null),
+    routeIndexes: [...routeIndexesById.values()],
+  };
+}
+
+function packRoutes(
+  variantLists: readonly Route[][],
+  stopIds: readonly string[]
+): PackedRoutes {
+  const routes = variantLists.flat();
+  const stopIndexesById = new Map(stopIds.map((id, index) => [id, index]));
+  const terminusNames: LocalizedText[] = [];
+  const nameIndexesByKey = new Map<string, number>();
+  const getNameIndex = (name: LocalizedText): number => {
+    const key = `${name.en}\n${name['zh-Hant']}\n${name['zh-Hans']}`;
+    const index = nameIndexesByKey.get(key) ?? terminusNames.push(name) - 1;
+    nameIndexesByKey.set(key, index);
+    return index;
+  };
+  const primaryRoutes = new Set(variantLists.map((variants) => variants[0]));
+
+  return {
+    ids: routes.map((route) => route.id),
+    operatorIds: routes.map((route) => route.operatorId),
+    numbers: routes.map((route) => route.number),
+    directions: routes.map((route) => route.direction),
+    serviceTypes: routes.map((route) => route.serviceType),
+    feedRouteIds: routes.map((route) => route.feedRouteId),
+    regions: routes.map((route) => route.region),
+    circularFlags: routes.map((route) => route.isCircular),
+    originIndexes: routes.map((route) => getNameIndex(route.originName)),
+    destIndexes: routes.map((route) => getNameIndex(route.destName)),
+    terminusNames,
+    stopIndexes: routes.map((route) =>
+      route.stopIds.map((stopId) => stopIndexesById.get(stopId) ?? -1)
+    ),
+    primaryIndexes: routes.flatMap((route, index) =>
+      primaryRoutes.has(route) ? index : []
+    ),
+  };
+}
+
+/** Packs `network`. The result does not depend on the order of its lists. */
+export function packFeed(network: FeedNetwork): PackedFeed {
+  const { feedId, fetchedAt, timetablesByRouteId } = network;
+  const variantLists = groupRouteVariants(network.routes);
+  const stops = packStops(network, variantLists.flat());
+  return {
+    version: PACKED_FEED_VERSION,
+    feedId,
+    fetchedAt,
+    stops,
+    routes: packRoutes(variantLists, stops.ids),
+    ...(timetablesByRouteId && {
+      timetablesByRouteId: mapValues(timetablesByRouteId, encodeTimetable),
+    }),
+  };
+}
+
+/** @param index - Less than the length of the coordinate columns. */
+export function unpackStop({ feedId, stops }: PackedFeed, index: number): Stop {
+  const traditionalName = stops.traditionalNames[index] ?? '';
+  return {
+    id: stops.ids[index] ?? '',
+    operatorId: feedId,
+    name: {
+      en: stops.englishNames[index] ?? '',
+      'zh-Hant': traditionalName,
+      'zh-Hans': stops.simplifiedNames[index] || traditionalName,
+    },
+    lat: (stops.latMicrodegrees[index] ?? 0) / MICRODEGREES_PER_DEGREE,
+    lng: (stops.lngMicrodegrees[index] ?? 0) / MICRODEGREES_PER_DEGREE,
+  };
+}
+
+const EMPTY_NAME: LocalizedText = { en: '', 'zh-Hant': '', 'zh-Hans': '' };
+
+export function unpackRoutes({ feedId, stops, routes }: PackedFeed): Route[] {
+  const stopIds = stops.ids;
+  const getStopId = (stopIndex: number): string => stopIds[stopIndex] ?? '';
+  const getName = (nameIndex = -1): LocalizedText =>
+    routes.terminusNames[nameIndex] ?? EMPTY_NAME;
+  return routes.ids.map((id, index) => ({
+    id,
+    operatorId: routes.operatorIds[index] ?? feedId,
+    number: routes.numbers[index] ?? '',
+    direction: routes.directions[index] ?? 'out',
+    serviceType: routes.serviceTypes[index] ?? '1',
+    feedRouteId: routes.feedRouteIds[index] ?? '',
+    region: routes.regions[index] ?? null,
+    isCircular: routes.circularFlags[index] ?? false,
+    originName: getName(routes.originIndexes[index]),
+    destName: getName(routes.destIndexes[index]),
+    stopIds: routes.stopIndexes[index]?.map(getStopId) ?? [],
+  }));
+}
+
+/** Reverses {@link packFeed}, except for list order and coordinate rounding. */
+export function unpackFeed(feed: PackedFeed): FeedNetwork {
+  const { feedId, fetchedAt, timetablesByRouteId } = feed;
+  return {
+    feedId,
+    fetchedAt,
+    stops: feed.stops.latMicrodegrees.map((_, index) =>
+      unpackStop(feed, index)
+    ),
+    routes: unpackRoutes(feed),
+    ...(timetablesByRouteId && {
+      timetablesByRouteId: mapValues(timetablesByRouteId, decodeTimetable),
+    }),
+  };
+}

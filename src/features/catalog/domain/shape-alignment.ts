@@ -1,0 +1,138 @@
+import {
+  type Coordinates,
+  type LngLat,
+  METERS_PER_DEGREE_LAT,
+  METERS_PER_DEGREE_LNG,
+} from '@/core/geo/coordinates';
+
+import { getCoordOffsets } from './polyline';
+
+/**
+ * Traffic keeps left, so of two passes along one road a stop belongs to the
+ * pass that has it on the left.
+ */
+const RIGHT_SIDE_COST_METERS = 8;
+
+export interface ShapePosition {
+  /** The distance along the shape from its first point. */
+  readonly offsetMeters: number;
+  /** The distance from the stop to the shape at that offset. */
+  readonly distanceMeters: number;
+}
+
+/** A straight piece of the shape, in meters east and north. */
+interface Segment {
+  readonly x: number;
+  readonly y: number;
+  readonly directionX: number;
+  readonly directionY: number;
+  readonly offsetMeters: number;
+  readonly lengthMeters: number;
+}
+
+/** The cheapest way to put one stop on one segment, after the earlier stops. */
+interface Placement extends ShapePosition {
+  readonly totalCost: number;
+  readonly previous: Placement | undefined;
+}
+
+function createSegments(coords: readonly LngLat[]): Segment[] {
+  const offsets = getCoordOffsets(coords);
+  const segments: Segment[] = [];
+  coords.forEach((start, index) => {
+    const end = coords[index + 1];
+    const offsetMeters = offsets[index] ?? 0;
+    const lengthMeters = (offsets[index + 1] ?? 0) - offsetMeters;
+    if (!end || lengthMeters === 0) return;
+    segments.push({
+      x: start[0] * METERS_PER_DEGREE_LNG,
+      y: start[1] * METERS_PER_DEGREE_LAT,
+      directionX: ((end[0] - start[0]) * METERS_PER_DEGREE_LNG) / lengthMeters,
+      directionY: ((end[1] - start[1]) * METERS_PER_DEGREE_LAT) / lengthMeters,
+      offsetMeters,
+      lengthMeters,
+    });
+  });
+  return segments;
+}
+
+/** Puts `stop` at its nearest point of `segment` that is not before `previous`. */
+function placeStop(
+  stop: Coordinates,
+  segment: Segment,
+  previous: Placement | undefined
+): Placement {
+  const east = stop.lng * METERS_PER_DEGREE_LNG - segment.x;
+  const north = stop.lat * METERS_PER_DEGREE_LAT - segment.y;
+  const along = east * segment.directionX + north * segment.directionY;
+  const left = north * segment.directionX - east * segment.directionY;
+  const offsetMeters = Math.max(
+    segment.offsetMeters + Math.min(along, segment.lengthMeters),
+    segment.offsetMeters,
+    previous?.offsetMeters ?? 0
+  );
+  const overshoot = segment.offsetMeters + along - offsetMeters;
+  const distanceMeters = Math.sqrt(overshoot * overshoot + left * left);
+  const sideCost = left < 0 ? Math.min(-left, RIGHT_SIDE_COST_METERS) : 0;
+  return {
+    offsetMeters,
+    distanceMeters,
+    totalCost: (previous?.totalCost ?? 0) + distanceMeters + sideCost,
+    previous,
+  };
+}
+
+function selectCheaper(
+  first: Placement | undefined,
+  second: Placement
+): Placement {
+  return first && first.totalCost <= second.totalCost ? first : second;
+}
+
+/** Returns the cheapest placement of `stop` on each segment. */
+function extendPlacements(
+  stop: Coordinates,
+  segments: readonly Segment[],
+  previousPlacements: readonly Placement[]
+): Placement[] {
+  let cheapestEarlier: Placement | undefined;
+  return segments.map((segment, index) => {
+    const sameSegment = previousPlacements[index];
+    if (!sameSegment) return placeStop(stop, segment, undefined);
+    const afterEarlier =
+      cheapestEarlier && placeStop(stop, segment, cheapestEarlier);
+    cheapestEarlier = selectCheaper(cheapestEarlier, sameSegment);
+    return afterEarlier && cheapestEarlier !== sameSegment
+      ? afterEarlier
+      : selectCheaper(afterEarlier, placeStop(stop, segment, sameSegment));
+  });
+}
+
+/**
+ * Positions the stops along the shape in travel order, minimizing the sum of
+ * their distances to it. The nearest point alone would be wrong on a loop and
+ * wherever the route passes a stop before it serves it.
+ *
+ * @returns One position for each stop, or none if the shape has no length.
+ */
+export function alignStopsToShape(
+  stops: readonly Coordinates[],
+  shapeCoords: readonly LngLat[]
+): ShapePosition[] {
+  const segments = createSegments(shapeCoords);
+  const lastPlacements = stops.reduce<Placement[]>(
+    (placements, stop) => extendPlacements(stop, segments, placements),
+    []
+  );
+
+  const positions: ShapePosition[] = [];
+  let placement = lastPlacements.reduce<Placement | undefined>(
+    selectCheaper,
+    undefined
+  );
+  for (; placement; placement = placement.previous) {
+    const { offsetMeters, distanceMeters } = placement;
+    positions.unshift({ offsetMeters, distanceMeters });
+  }
+  return positions;
+}
