@@ -20,6 +20,8 @@ export interface Colors {
   readonly accentTint: string;
   readonly danger: string;
   readonly dangerTint: string;
+  /** For marks only; too light for text. */
+  readonly amber: string;
   readonly imminent: ColorPair;
   readonly tight: ColorPair;
   readonly ample: ColorPair;
@@ -43,6 +45,7 @@ export const LIGHT_COLORS: Colors = {
   accentTint: '#E8ECFC',
   danger: '#B3261E',
   dangerTint: '#FCE9E7',
+  amber: '#E09600',
   imminent: { fill: '#B3261E', text: '#FFFFFF' },
   tight: { fill: '#FFE7AE', text: '#6B4300' },
   ample: { fill: '#DCF3E3', text: '#11612F' },
@@ -65,6 +68,7 @@ export const DARK_COLORS: Colors = {
   accentTint: '#252F4D',
   danger: '#FF8A80',
   dangerTint: '#3F1F1F',
+  amber: '#FFD479',
   imminent: { fill: '#FF8A80', text: '#3A0905' },
   tight: { fill: '#43310A', text: '#FFD479' },
   ample: { fill: '#12351F', text: '#86E0A4' },

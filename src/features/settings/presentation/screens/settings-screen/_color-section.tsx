@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Card, Divider } from '@/core/components/card';
+import { SectionTitle } from '@/core/components/section-title';
+import { commonMessages } from '@/core/i18n/common-messages';
+import { useMessages } from '@/core/i18n/use-messages';
+import { useTheme } from '@/core/theme/theme';
+import { spacing } from '@/core/theme/tokens';
+
+import { settingsMessages } from '../../i18n';
+import { useSettingsStore } from '../../settings-context';
+import { ThresholdRow } from './_threshold-row';
+
+export function ColorSection(): ReactNode {
+  const t = useMessages(settingsMessages);
+  const common = useMessages(commonMessages);
+  const { colors } = useTheme();
+  const { imminentMin, tightMin } = useSettingsStore((state) => state.settings);
+  return (
+    <View>
+      <SectionTitle title={t.colours} />
+      <Card>
+        <ThresholdRow
+          name="imminentMin"
+          title={t.imminent}
+          swatchColor={colors.imminent.fill}
+          formatValue={common.minutes}
+        />
+        <Divider />
+        <ThresholdRow
+          name="tightMin"
+          title={t.tight}
+          swatchColor={colors.amber}
+          formatValue={common.minutes}
+        />
+      </Card>
+      <AppText variant="secondary" style={styles.hint}>
+        {t.coloursHint(imminentMin, tightMin)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+});

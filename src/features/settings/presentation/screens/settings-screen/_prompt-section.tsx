@@ -1,0 +1,92 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Card, Divider } from '@/core/components/card';
+import { Icon } from '@/core/components/icon';
+import { ListRow } from '@/core/components/list-row';
+import { SectionTitle } from '@/core/components/section-title';
+import { SegmentedControl } from '@/core/components/segmented-control';
+import { commonMessages } from '@/core/i18n/common-messages';
+import { useMessages } from '@/core/i18n/use-messages';
+import { useTheme } from '@/core/theme/theme';
+import { spacing } from '@/core/theme/tokens';
+
+import { SPEECH_LANGUAGES } from '../../../domain/settings';
+import { settingsMessages, SPEECH_LANGUAGE_NAMES } from '../../i18n';
+import { useSettingsStore } from '../../settings-context';
+import { ThresholdRow } from './_threshold-row';
+
+const SPEECH_OPTIONS = SPEECH_LANGUAGES.map((value) => ({
+  value,
+  label: SPEECH_LANGUAGE_NAMES[value],
+}));
+
+export function PromptSection({
+  onPlaySample,
+}: {
+  readonly onPlaySample: () => void;
+}): ReactNode {
+  const t = useMessages(settingsMessages);
+  const common = useMessages(commonMessages);
+  const { colors } = useTheme();
+  const { settings, updateSettings } = useSettingsStore((state) => state);
+  return (
+    <View>
+      <SectionTitle title={t.prompts} />
+      <Card>
+        <ListRow
+          title={t.voice}
+          role="switch"
+          aria-checked={settings.voiceOn}
+          onPress={() => updateSettings({ voiceOn: !settings.voiceOn })}
+          trailing={
+            <View aria-hidden style={styles.switch}>
+              <Switch
+                value={settings.voiceOn}
+                trackColor={{ true: colors.accent, false: colors.track }}
+                thumbColor="#FFFFFF"
+              />
+            </View>
+          }
+        />
+        <Divider />
+        <View style={styles.speechLanguage}>
+          <SegmentedControl
+            label={t.speechLanguage}
+            options={SPEECH_OPTIONS}
+            value={settings.speechLang}
+            onChange={(speechLang) => updateSettings({ speechLang })}
+          />
+        </View>
+        <Divider />
+        <ThresholdRow
+          name="promptStopsBefore"
+          title={t.firstPrompt}
+          detail={t.beforeStop}
+          formatValue={common.stops}
+        />
+        <Divider />
+        <ThresholdRow
+          name="promptMeters"
+          title={t.secondPrompt}
+          detail={t.beforeStop}
+          formatValue={common.distance}
+        />
+        <Divider />
+        <ListRow
+          title={t.playSample}
+          actionColor={colors.accent}
+          onPress={() => onPlaySample()}
+          trailing={<Icon glyph={Volume2} color={colors.accent} />}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The whole row is the control, so the switch only shows its state.
+  switch: { pointerEvents: 'none' },
+  speechLanguage: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+});
