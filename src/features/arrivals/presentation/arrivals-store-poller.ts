@@ -1,0 +1,111 @@
+import type { DeviceStore } from '@/core/device/device-store';
+import type { Catalog } from '@/features/catalog/domain/catalog';
+
+import type { EtaRequest, EtaScope } from '../domain/eta-feed';
+import type { ArrivalTarget } from '../domain/models';
+import { planRequests } from '../domain/request-plan';
+import type { RequestSender } from './arrivals-store-sender';
+
+/** A row that is visible for less than this is only passing in a fling. */
+export const MIN_VISIBLE_DURATION_MS = 250;
+
+/** Sends the requests of the watched targets as they become due. */
+export interface Poller {
+  /** Returns the function that ends the watch. */
+  readonly watchTargets: (
+    targets: readonly ArrivalTarget[],
+    scope: EtaScope
+  ) => () => void;
+  readonly listRequests: () => readonly EtaRequest[];
+  /** Sends what is due and schedules the next call. */
+  readonly poll: () => void;
+  /** Returns the stop function. */
+  readonly start: () => () => void;
+}
+
+interface PollerOptions {
+  readonly sender: RequestSender;
+  readonly deviceStore: DeviceStore;
+  readonly getCatalog: () => Catalog;
+}
+
+interface Watch {
+  readonly targets: readonly ArrivalTarget[];
+  readonly scope: EtaScope;
+}
+
+export function createPoller({
+  sender,
+  deviceStore,
+  getCatalog,
+}: PollerOptions): Poller {
+  const watches = new Set<Watch>();
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStarted = false;
+
+  function isPolling(): boolean {
+    const { isForeground, isOnline } = deviceStore.getState();
+    return isStarted && isForeground && isOnline;
+  }
+
+  function listRequests(): readonly EtaRequest[] {
+    const catalog = getCatalog();
+    return [...watches].flatMap(({ targets, scope }) =>
+      targets.flatMap((target) => planRequests(catalog, target, scope))
+    );
+  }
+
+  const isStillWatched = ({ key }: EtaRequest): boolean =>
+    isPolling() && listRequests().some((request) => request.key === key);
+
+  function schedulePoll(delayMs: number): void {
+    clearTimeout(pollTimer);
+    if (Number.isFinite(delayMs)) pollTimer = setTimeout(poll, delayMs);
+  }
+
+  function poll(): void {
+    const requests = isPolling() ? listRequests() : [];
+    const dueKeys = new Set(
+      requests
+        .filter((request) => sender.getDelayMs(request) === 0)
+        .map(({ key }) => key)
+    );
+    void sender.sendRequests(
+      requests.filter(({ key }) => dueKeys.has(key)),
+      isStillWatched
+    );
+    // A pending request polls again when it settles.
+    const idleRequests = requests.filter(
+      (request) => !sender.isPending(request)
+    );
+    schedulePoll(Math.min(...idleRequests.map(sender.getDelayMs)));
+  }
+
+  return {
+    listRequests,
+    poll,
+
+    watchTargets: (targets, scope) => {
+      const watch = { targets, scope };
+      const visibilityTimer = setTimeout(() => {
+        watches.add(watch);
+        // The rows of one screen arrive together; poll once for all of them.
+        schedulePoll(0);
+      }, MIN_VISIBLE_DURATION_MS);
+      return () => {
+        clearTimeout(visibilityTimer);
+        watches.delete(watch);
+        if (watches.size === 0) clearTimeout(pollTimer);
+      };
+    },
+
+    start: () => {
+      isStarted = true;
+      poll();
+      return () => {
+        isStarted = false;
+        clearTimeout(pollTimer);
+      };
+    },
+  };
+}
