@@ -18,7 +18,7 @@ export interface DaySchedule {
 }
 
 /** Sorts the bands, and joins those that touch and have the same headway. */
-export function mergeBands(bands: readonly ScheduleBand[]): ScheduleBand[] {
+function mergeBands(bands: readonly ScheduleBand[]): ScheduleBand[] {
   const sortedBands = [...bands].sort(
     (first, second) =>
       first.startMinute - second.startMinute ||
@@ -52,11 +52,9 @@ export function mergeBands(bands: readonly ScheduleBand[]): ScheduleBand[] {
 }
 
 /** Returns one schedule for each day type; a day without service has none. */
-export function getSchedule(
-  source: Pick<TimetableSource, 'getTimetable'>,
-  routeIds: readonly string[]
+export function createSchedule(
+  allBands: readonly HeadwayBand[]
 ): DaySchedule[] {
-  const allBands = routeIds.flatMap((id) => source.getTimetable(id) ?? []);
   const getDayBands = (weekday: number): ScheduleBand[] =>
     mergeBands(allBands.filter((band) => band.weekdays.includes(weekday)));
   const weekdaysByBands = groupByKey(WEEKDAYS_FROM_MONDAY, (weekday) =>
@@ -73,4 +71,14 @@ export function getSchedule(
       bands,
     };
   });
+}
+
+/** Returns the combined schedule of the routes. */
+export function getSchedule(
+  source: Pick<TimetableSource, 'getTimetable'>,
+  routeIds: readonly string[]
+): DaySchedule[] {
+  return createSchedule(
+    routeIds.flatMap((id) => source.getTimetable(id) ?? [])
+  );
 }

@@ -1,0 +1,39 @@
+import axios from 'axios';
+import type { Schema } from 'yup';
+
+import type { HttpClient } from '@/core/http/http-client';
+import { parseJson } from '@/core/http/parse-response';
+import { MINUTE_MS } from '@/core/time/durations';
+
+const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+const MAX_DOWNLOAD_LENGTH = 100_000_000;
+
+/** @throws If the request fails or the reply does not match `schema`. */
+export async function downloadJson<T>(
+  httpClient: HttpClient,
+  url: string,
+  schema: Schema<T>
+): Promise<T> {
+  const response = await httpClient.send({
+    url,
+    timeoutMs: DOWNLOAD_TIMEOUT_MS,
+    maxResponseLength: MAX_DOWNLOAD_LENGTH,
+  });
+  const result = response.andThen(({ text }) =>
+    parseJson(text.replace(/^\uFEFF/, ''), schema)
+  );
+  if (result.isErr()) {
+    throw new Error(`GET ${url} failed: ${result.error.message}`);
+  }
+  return result.value;
+}
+
+/** The app's `HttpClient` reads only text. */
+export async function downloadBytes(url: string): Promise<Uint8Array> {
+  const response = await axios.get<ArrayBuffer>(url, {
+    responseType: 'arraybuffer',
+    timeout: DOWNLOAD_TIMEOUT_MS,
+    maxContentLength: MAX_DOWNLOAD_LENGTH,
+  });
+  return new Uint8Array(response.data);
+}

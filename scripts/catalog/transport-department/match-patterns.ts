@@ -1,0 +1,71 @@
+import { groupByKey } from '@/features/catalog/domain/collections';
+import { getFeedId } from '@/features/catalog/domain/identifiers';
+import type { HeadwayBand } from '@/features/catalog/domain/models';
+import { createSchedule } from '@/features/catalog/domain/schedule';
+
+import type { GtfsPattern } from './gtfs';
+import { getSimilarity, type LocatedRoute } from './located-route';
+import { createCandidateFinder } from './published-route';
+
+const MIN_SIMILARITY = 0.3;
+
+export interface PatternMatch {
+  readonly route: LocatedRoute;
+  readonly pattern: GtfsPattern;
+  readonly similarity: number;
+}
+
+/** Returns each route's plausible patterns, the most similar first. */
+export function matchPatterns(
+  routes: readonly LocatedRoute[],
+  patterns: readonly GtfsPattern[]
+): Map<string, PatternMatch[]> {
+  const findCandidates = createCandidateFinder(patterns);
+  const matches = routes.flatMap((route) =>
+    findCandidates(route)
+      .map((pattern) => ({
+        route,
+        pattern,
+        similarity: getSimilarity(route.stops, pattern.stops),
+      }))
+      .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
+      .sort((first, second) => second.similarity - first.similarity)
+  );
+  return groupByKey(matches, ({ route }) => route.id);
+}
+
+/**
+ * Returns each route's timetable. A pattern's departures go to the route of
+ * each feed that is most like it, because Citybus lists all variants as one
+ * route. A special service that no pattern prefers gets no timetable, rather
+ * than the regular service's.
+ */
+export function assignTimetables(
+  matchesByRouteId: ReadonlyMap<string, readonly PatternMatch[]>
+): Map<string, HeadwayBand[]> {
+  const matchesByPattern = groupByKey(
+    [...matchesByRouteId.values()].flat(),
+    ({ pattern }) => pattern
+  );
+  const isPreferred = ({ route, pattern, similarity }: PatternMatch): boolean =>
+    (matchesByPattern.get(pattern) ?? []).every(
+      (rival) =>
+        getFeedId(rival.route.operatorId) !== getFeedId(route.operatorId) ||
+        rival.similarity <= similarity
+    );
+
+  const timetables = new Map<string, HeadwayBand[]>();
+  for (const [routeId, matches] of matchesByRouteId) {
+    const bands = matches
+      .filter(
+        (match, index) =>
+          isPreferred(match) || (index === 0 && match.route.serviceType === '1')
+      )
+      .flatMap(({ pattern }) => pattern.bands);
+    const mergedBands = createSchedule(bands).flatMap((day) =>
+      day.bands.map((band) => ({ ...band, weekdays: day.weekdays }))
+    );
+    if (mergedBands.length > 0) timetables.set(routeId, mergedBands);
+  }
+  return timetables;
+}
