@@ -1,5 +1,6 @@
 import type { RouteSearchResult } from './catalog';
 import { compareStrings } from './collections';
+import { memoizeByKey } from './memoize';
 import type { RouteGroup } from './models';
 
 const FULL_WIDTH_OFFSET = 0xfee0;
@@ -14,9 +15,13 @@ export function normalizeRouteQuery(query: string): string {
     .toUpperCase();
 }
 
-/** Pads the first run of digits, so that 2 sorts before 11 and 11 before 11A. */
-function getSortKey(routeNumber: string): string {
-  return routeNumber.replace(/\d+/, (digits) => digits.padStart(5, '0'));
+const getSortKey = memoizeByKey((routeNumber: string) =>
+  routeNumber.replace(/\d+/, (digits) => digits.padStart(5, '0'))
+);
+
+/** Natural order: 2, 11, 11A, 101, A21, N21. */
+export function compareRouteNumbers(first: string, second: string): number {
+  return compareStrings(getSortKey(first), getSortKey(second));
 }
 
 /** Creates the prefix search over route numbers. */
@@ -24,10 +29,7 @@ export function createRouteSearch(
   groupsByNumber: ReadonlyMap<string, readonly RouteGroup[]>
 ): (query: string) => RouteSearchResult {
   // A number sorts before every number that extends it, so exact matches lead.
-  const sortedNumbers = [...groupsByNumber.keys()]
-    .map((routeNumber) => ({ routeNumber, sortKey: getSortKey(routeNumber) }))
-    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
-    .map(({ routeNumber }) => routeNumber);
+  const sortedNumbers = [...groupsByNumber.keys()].sort(compareRouteNumbers);
 
   return (query) => {
     const prefix = normalizeRouteQuery(query);
