@@ -1,0 +1,207 @@
+import { err, ok, Result } from 'neverthrow';
+import pLimit from 'p-limit';
+
+import type { KeyValueStorage } from '@/core/storage/key-value-storage';
+
+import type { Catalog } from '../../domain/catalog';
+import type {
+  CatalogRepository,
+  RefreshError,
+  RefreshOptions,
+} from '../../domain/catalog-repository';
+import { getFeedId } from '../../domain/identifiers';
+import { memoizeByKey } from '../../domain/memoize';
+import { FEED_IDS, type FeedId, type Route } from '../../domain/models';
+import { createCatalog } from '../create-catalog';
+import type {
+  CatalogFeed,
+  FeedSnapshot,
+  Revisions,
+  SnapshotResult,
+} from '../feeds/catalog-feed';
+import { getFeedDate } from '../feeds/feed-date';
+import { checkCompleteness } from '../feeds/network-assembly';
+import { waitForTimeout } from '../feeds/wait-for-timeout';
+import { type PackedFeed, packFeed, unpackFeed } from '../packed-feed';
+import type { BundledCatalog } from '../route-details';
+import {
+  type LoadGeneratedFile,
+  readBundledRevisions,
+} from './bundled-revisions';
+import type { CacheEntry } from './cache-entry';
+import { createFeedCache } from './feed-cache';
+
+type RefreshResult = Result<void, RefreshError>;
+
+export interface CatalogRepositoryOptions {
+  readonly bundledCatalog: BundledCatalog;
+  /** With no feeds, the bundled catalog is never refreshed or replaced. */
+  readonly catalogFeeds: readonly CatalogFeed[];
+  readonly storage: KeyValueStorage;
+  /** Without it, every bundled Citybus and minibus record counts as changed. */
+  readonly loadGeneratedFile?: LoadGeneratedFile;
+}
+
+function hasSameNetwork(first: PackedFeed, second: PackedFeed): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+export function createCatalogRepository({
+  bundledCatalog,
+  catalogFeeds,
+  storage,
+  loadGeneratedFile,
+}: CatalogRepositoryOptions): CatalogRepository {
+  const cache = createFeedCache(storage);
+  const getQueue = memoizeByKey((_feedId: FeedId) => pLimit(1));
+  const getResponseCache = memoizeByKey(
+    (_feedId: FeedId) => new Map<string, string>()
+  );
+  /** The feeds that are newer than the bundled ones. `clear` replaces it. */
+  let entries = new Map<FeedId, CacheEntry>();
+  let catalog: Catalog | undefined;
+
+  function getPackedFeed(feedId: FeedId): PackedFeed | undefined {
+    return (
+      entries.get(feedId)?.feed ??
+      bundledCatalog.feeds.find((feed) => feed.feedId === feedId)
+    );
+  }
+
+  function getRevisions(feedId: FeedId): Revisions {
+    return (
+      entries.get(feedId)?.revisions ??
+      readBundledRevisions(loadGeneratedFile, feedId)
+    );
+  }
+
+  function getCatalog(): Catalog {
+    catalog ??= createCatalog({
+      details: bundledCatalog.details,
+      feeds: FEED_IDS.flatMap((feedId) => getPackedFeed(feedId) ?? []),
+    });
+    return catalog;
+  }
+
+  /** A joint route's id stands for the other operator's route too. */
+  function getGroupRoutes(routeId: string): readonly Route[] {
+    return getCatalog().getRouteGroup(routeId)?.routes ?? [];
+  }
+
+  async function loadFeed({ feedId }: CatalogFeed): Promise<void> {
+    const entry = await cache.read(feedId);
+    if (entry === undefined) return;
+    // Equal times: a route was refreshed since the bundled data was fetched.
+    if (entry.feed.fetchedAt >= (getPackedFeed(feedId)?.fetchedAt ?? '')) {
+      entries.set(feedId, entry);
+      catalog = undefined;
+    } else {
+      await cache.remove(feedId);
+    }
+  }
+
+  /** Replaces a feed with the result of `fetchSnapshot`, if that is complete. */
+  async function replaceFeed(
+    feedId: FeedId,
+    fetchSnapshot: (previous?: FeedSnapshot) => Promise<SnapshotResult>
+  ): Promise<RefreshResult> {
+    const initialEntries = entries;
+    const previousFeed = getPackedFeed(feedId);
+    const previous = previousFeed && {
+      network: unpackFeed(previousFeed),
+      revisions: getRevisions(feedId),
+    };
+    const snapshot = await fetchSnapshot(previous);
+    if (snapshot.isErr()) {
+      return err({ kind: 'unavailable', message: snapshot.error.message });
+    }
+    getResponseCache(feedId).clear();
+
+    const { network, revisions } = snapshot.value;
+    const completeness = checkCompleteness(network, previous?.network);
+    if (completeness.isErr()) {
+      return err({ kind: 'incomplete', message: completeness.error });
+    }
+    await waitForTimeout(0);
+    const feed = packFeed(network);
+    await waitForTimeout(0);
+    const wasCleared = entries !== initialEntries;
+    if (wasCleared) return ok();
+
+    const isUnchanged = previousFeed && hasSameNetwork(previousFeed, feed);
+    const entry = { feed: isUnchanged ? previousFeed : feed, revisions };
+    entries.set(feedId, entry);
+    if (!isUnchanged) catalog = undefined;
+    return (await cache.write(entry)).mapErr(({ message }) => ({
+      kind: 'writeFailed',
+      message,
+    }));
+  }
+
+  async function refreshFeed(
+    feedId: FeedId,
+    { nowMs, savedRouteIds }: RefreshOptions
+  ): Promise<RefreshResult> {
+    const feed = catalogFeeds.find((item) => item.feedId === feedId);
+    if (feed === undefined) return ok();
+    return replaceFeed(feedId, (previous) =>
+      feed.fetchSnapshot({
+        previous,
+        nowMs,
+        savedRouteIds: savedRouteIds
+          .flatMap(getGroupRoutes)
+          .map(({ id }) => id),
+        responseCache: getResponseCache(feedId),
+      })
+    );
+  }
+
+  async function refreshRoute(
+    { operatorId, number }: Route,
+    nowMs: number
+  ): Promise<RefreshResult> {
+    const feedId = getFeedId(operatorId);
+    const updater = catalogFeeds.find(
+      (feed) => feed.feedId === feedId
+    )?.routeUpdater;
+    if (updater === undefined) return ok();
+    return getQueue(feedId)(() =>
+      updater.isStale(getRevisions(feedId), number, nowMs)
+        ? replaceFeed(feedId, (previous) =>
+            updater.fetchRoute(previous, number, nowMs)
+          )
+        : ok()
+    );
+  }
+
+  function isFeedDue({ feedId, isBulk }: CatalogFeed, nowMs: number): boolean {
+    const fetchedAt = getPackedFeed(feedId)?.fetchedAt;
+    if (fetchedAt === undefined) return isBulk;
+    return getFeedDate(Date.parse(fetchedAt)) !== getFeedDate(nowMs);
+  }
+
+  return {
+    getCatalog,
+    load: async () => {
+      await Promise.all(catalogFeeds.map(loadFeed));
+    },
+    getDueFeedIds: (nowMs) =>
+      catalogFeeds
+        .filter((feed) => isFeedDue(feed, nowMs))
+        .map((feed) => feed.feedId),
+    refreshFeed: (feedId, options) =>
+      getQueue(feedId)(refreshFeed, feedId, options),
+    refreshRoute: async (routeId, nowMs) => {
+      const results = await Promise.all(
+        getGroupRoutes(routeId).map((route) => refreshRoute(route, nowMs))
+      );
+      return Result.combine(results).map(() => undefined);
+    },
+    clear: async () => {
+      if (entries.size > 0) catalog = undefined;
+      entries = new Map();
+      const results = await Promise.all(FEED_IDS.map(cache.remove));
+      return Result.combine(results).map(() => undefined);
+    },
+  };
+}

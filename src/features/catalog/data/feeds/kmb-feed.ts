@@ -1,0 +1,140 @@
+import { err } from 'neverthrow';
+import { type InferType, object, string } from 'yup';
+
+import { groupByKey } from '../../domain/collections';
+import { createStopId } from '../../domain/identifiers';
+import type { Route } from '../../domain/models';
+import type {
+  CatalogFeed,
+  FeedConnection,
+  SnapshotRequest,
+  SnapshotResult,
+} from './catalog-feed';
+import { fetchList } from './feed-requests';
+import {
+  identifierSchema,
+  mapStopRow,
+  mapTerminusNames,
+  sequenceSchema,
+  stopRowSchema,
+  terminusNamesSchema,
+} from './feed-schemas';
+import { findUnmatchedKeys, mergeStops } from './network-assembly';
+import {
+  BOUNDS,
+  DIRECTION_BY_BOUND,
+  isCircularRoute,
+  orderStopIds,
+  type SequencedStop,
+} from './route-assembly';
+
+const variantSchema = object({
+  route: identifierSchema,
+  bound: string().oneOf(BOUNDS).required(),
+  service_type: identifierSchema,
+});
+
+const routeRowSchema = variantSchema.concat(terminusNamesSchema);
+
+const routeStopRowSchema = variantSchema.shape({
+  seq: sequenceSchema,
+  stop: identifierSchema,
+});
+
+type RouteListing = Omit<Route, 'stopIds' | 'isCircular'>;
+
+interface RouteStop extends SequencedStop {
+  readonly routeId: string;
+}
+
+function createRouteId(row: InferType<typeof variantSchema>): string {
+  return `kmb-${row.route}-${DIRECTION_BY_BOUND[row.bound]}-${row.service_type}`;
+}
+
+function mapRouteRow(row: InferType<typeof routeRowSchema>): RouteListing {
+  return {
+    id: createRouteId(row),
+    operatorId: 'kmb',
+    number: row.route,
+    direction: DIRECTION_BY_BOUND[row.bound],
+    serviceType: row.service_type,
+    feedRouteId: row.route,
+    region: null,
+    ...mapTerminusNames(row),
+  };
+}
+
+function mapRouteStopRow(row: InferType<typeof routeStopRowSchema>): RouteStop {
+  return {
+    routeId: createRouteId(row),
+    sequence: row.seq,
+    stopId: createStopId('kmb', row.stop),
+  };
+}
+
+function createRoute(
+  listing: RouteListing,
+  routeStops: readonly RouteStop[]
+): Route {
+  const stopIds = orderStopIds('kmb', routeStops);
+  return { ...listing, stopIds, isCircular: isCircularRoute(listing, stopIds) };
+}
+
+async function fetchSnapshot(
+  connection: FeedConnection,
+  { previous, nowMs }: SnapshotRequest
+): Promise<SnapshotResult> {
+  const listings = await fetchList(connection, {
+    path: '/route/',
+    schema: routeRowSchema,
+    mapRow: mapRouteRow,
+  });
+  if (listings.isErr()) return err(listings.error);
+  const stops = await fetchList(connection, {
+    path: '/stop',
+    schema: stopRowSchema,
+    mapRow: (row) => mapStopRow('kmb', row),
+  });
+  if (stops.isErr()) return err(stops.error);
+  const routeStops = await fetchList(connection, {
+    path: '/route-stop',
+    schema: routeStopRowSchema,
+    mapRow: mapRouteStopRow,
+  });
+  if (routeStops.isErr()) return err(routeStops.error);
+
+  const listingsById = new Map(listings.value.map((item) => [item.id, item]));
+  const stopsByRouteId = groupByKey(routeStops.value, (stop) => stop.routeId);
+  return findUnmatchedKeys(
+    new Set(listingsById.keys()),
+    new Set(stopsByRouteId.keys())
+  ).map((unmatchedIds) => {
+    const routes = [
+      ...[...listingsById.values()].flatMap((listing) => {
+        const sequence = stopsByRouteId.get(listing.id);
+        return sequence ? [createRoute(listing, sequence)] : [];
+      }),
+      ...(previous?.network.routes ?? []).filter(({ id }) =>
+        unmatchedIds.has(id)
+      ),
+    ];
+    return {
+      network: {
+        feedId: 'kmb',
+        fetchedAt: new Date(nowMs).toISOString(),
+        stops: mergeStops(routes, stops.value, previous?.network),
+        routes,
+      },
+      revisions: {},
+    };
+  });
+}
+
+/** The feed does not tell LWB from KMB; the catalog's details do. */
+export function createKmbFeed(connection: FeedConnection): CatalogFeed {
+  return {
+    feedId: 'kmb',
+    isBulk: true,
+    fetchSnapshot: (request) => fetchSnapshot(connection, request),
+  };
+}
