@@ -18,7 +18,7 @@ const MAX_RETRY_DELAY_MS = 2 * HOUR_MS;
 
 export interface CatalogState {
   readonly catalog: Catalog;
-  /** The feeds that the catalog has no data of. */
+  /** The feeds that the catalog has no data of. Empty before `load`. */
   readonly missingFeedIds: readonly FeedId[];
   /** `failed` lasts until the feeds that failed are refreshed. */
   readonly refreshStatus: 'idle' | 'refreshing' | 'failed';
@@ -118,12 +118,16 @@ export function createCatalogStore({
     }
 
     return {
-      ...deriveState(catalogRepository.getCatalog()),
+      // Lazy, so that start-up indexes no data that `load` then replaces.
+      get catalog() {
+        return catalogRepository.getCatalog();
+      },
+      missingFeedIds: [],
       refreshStatus: 'idle',
 
       load: async () => {
         await catalogRepository.load();
-        publishCatalog();
+        set(deriveState(catalogRepository.getCatalog()));
       },
 
       start: () => {

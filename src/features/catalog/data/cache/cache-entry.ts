@@ -1,6 +1,7 @@
 import type { FeedId } from '../../domain/models';
 import type { Revisions } from '../feeds/catalog-feed';
 import { PACKED_FEED_VERSION, type PackedFeed } from '../packed-feed';
+import { hasValidColumns } from './has-valid-columns';
 
 const CACHE_VERSION = 1;
 
@@ -36,26 +37,7 @@ export function encodeCacheEntry({ feed, revisions }: CacheEntry): string {
   return JSON.stringify(entry);
 }
 
-const isString = (value: unknown): boolean => typeof value === 'string';
-const isNumber = (value: unknown): boolean => typeof value === 'number';
-
-/** Throws a TypeError where a part is missing, which the caller handles. */
-function hasValidColumns({ stops, routes }: PackedFeed): boolean {
-  const { terminusNames, primaryIndexes, ...routeColumns } = routes;
-  const { ids, routeIndexes, ...recordColumns } = stops;
-  const haveLength = (columns: object, length: number): boolean =>
-    Object.values(columns).every(
-      (column) => Array.isArray(column) && column.length === length
-    );
-  return (
-    routes.ids.length > 0 &&
-    haveLength(routeColumns, routes.ids.length) &&
-    haveLength(recordColumns, stops.latMicrodegrees.length) &&
-    haveLength([ids, routeIndexes], ids.length) &&
-    [terminusNames, primaryIndexes].every(Array.isArray)
-  );
-}
-
+/** Returns undefined for a corrupt entry, or one of another version or feed. */
 export function decodeCacheEntry(
   feedId: FeedId,
   text: string
@@ -66,7 +48,8 @@ export function decodeCacheEntry(
       version === CACHE_VERSION &&
       feed.version === PACKED_FEED_VERSION &&
       feed.feedId === feedId &&
-      meta.fetchedAt === feed.fetchedAt &&
+      feed.fetchedAt === new Date(meta.fetchedAt).toISOString() &&
+      Object.values(revisions).every(Number.isSafeInteger) &&
       hasValidColumns(feed);
     return isValid ? { feed, revisions } : undefined;
   } catch {

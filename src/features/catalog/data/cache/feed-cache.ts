@@ -15,13 +15,13 @@ import {
 
 /**
  * Android cannot read a value over 2 MB, and holds 6 MB in all. These limits
- * total 3.9 MB, and 5.6 MB while the largest value is being replaced.
+ * total 3.95 MB, and 5.55 MB while the largest value is being replaced.
  */
 export const MAX_BYTE_COUNT_BY_FEED: Readonly<Record<FeedId, number>> = {
-  kmb: 1_700_000,
+  kmb: 1_600_000,
   ctb: 700_000,
-  mtrbus: 200_000,
-  gmb: 1_300_000,
+  mtrbus: 150_000,
+  gmb: 1_500_000,
 };
 
 /** One storage value per feed, so that one write replaces a feed atomically. */

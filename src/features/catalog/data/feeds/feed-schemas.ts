@@ -19,12 +19,14 @@ import { createLocalizedName } from './normalize-name';
 import type { TerminusNames } from './route-assembly';
 
 /** The longest route has 74 stops. */
-const MAX_STOP_COUNT = 300;
+export const MAX_STOP_COUNT = 300;
 
 /** Identifiers become parts of URLs and of the app's own ids. */
+export const IDENTIFIER_PATTERN = /^[A-Za-z\d][A-Za-z\d-]*$/;
+
 export const identifierSchema = string()
   .trim()
-  .matches(/^[A-Za-z\d][A-Za-z\d-]*$/)
+  .matches(IDENTIFIER_PATTERN)
   .required();
 
 export const sequenceSchema = number()

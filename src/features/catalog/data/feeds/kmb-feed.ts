@@ -1,5 +1,5 @@
 import { err } from 'neverthrow';
-import { type InferType, object, string } from 'yup';
+import { type InferType, mixed, object, string } from 'yup';
 
 import { groupByKey } from '../../domain/collections';
 import { createStopId } from '../../domain/identifiers';
@@ -12,10 +12,11 @@ import type {
 } from './catalog-feed';
 import { fetchList } from './feed-requests';
 import {
+  IDENTIFIER_PATTERN,
   identifierSchema,
   mapStopRow,
   mapTerminusNames,
-  sequenceSchema,
+  MAX_STOP_COUNT,
   stopRowSchema,
   terminusNamesSchema,
 } from './feed-schemas';
@@ -36,10 +37,26 @@ const variantSchema = object({
 
 const routeRowSchema = variantSchema.concat(terminusNamesSchema);
 
-const routeStopRowSchema = variantSchema.shape({
-  seq: sequenceSchema,
-  stop: identifierSchema,
-});
+interface RouteStopRow extends InferType<typeof variantSchema> {
+  readonly seq: string | number;
+  readonly stop: string;
+}
+
+function isRouteStopRow(row: Partial<RouteStopRow>): row is RouteStopRow {
+  const sequence = Number(row.seq);
+  return (
+    IDENTIFIER_PATTERN.test(row.route ?? '') &&
+    IDENTIFIER_PATTERN.test(row.service_type ?? '') &&
+    IDENTIFIER_PATTERN.test(row.stop ?? '') &&
+    BOUNDS.some((bound) => bound === row.bound) &&
+    Number.isInteger(sequence) &&
+    sequence >= 1 &&
+    sequence <= MAX_STOP_COUNT
+  );
+}
+
+/** An object schema takes over 4 s for these 36,000 rows without a JIT. */
+const routeStopRowSchema = mixed(isRouteStopRow).required();
 
 type RouteListing = Omit<Route, 'stopIds' | 'isCircular'>;
 
@@ -64,10 +81,10 @@ function mapRouteRow(row: InferType<typeof routeRowSchema>): RouteListing {
   };
 }
 
-function mapRouteStopRow(row: InferType<typeof routeStopRowSchema>): RouteStop {
+function mapRouteStopRow(row: RouteStopRow): RouteStop {
   return {
     routeId: createRouteId(row),
-    sequence: row.seq,
+    sequence: Number(row.seq),
     stopId: createStopId('kmb', row.stop),
   };
 }

@@ -6,12 +6,12 @@ import { parseRows } from '@/core/http/parse-response';
 
 import { waitForTimeout } from './wait-for-timeout';
 
-/** Validating this many rows takes about one frame without a JIT. */
-const SLICE_ROW_COUNT = 150;
+const SLICE_ROW_COUNT = 20;
+const MAX_BUSY_MS = 8;
 
 /**
- * Validates and maps `rows` in slices, and yields to the event loop between
- * them. Invalid rows are omitted, as in {@link parseRows}.
+ * Validates and maps `rows` in slices, and yields to the event loop after
+ * half a frame. Invalid rows are omitted, as in {@link parseRows}.
  */
 export async function mapRows<Row, Value>(
   rows: readonly unknown[],
@@ -20,8 +20,12 @@ export async function mapRows<Row, Value>(
 ): Promise<Result<Value[], HttpError>> {
   const values: Value[] = [];
   let lastError: HttpError | undefined;
+  let startMs = performance.now();
   for (let index = 0; index < rows.length; index += SLICE_ROW_COUNT) {
-    if (index > 0) await waitForTimeout(0);
+    if (performance.now() - startMs >= MAX_BUSY_MS) {
+      await waitForTimeout(0);
+      startMs = performance.now();
+    }
     const slice = parseRows(rows.slice(index, index + SLICE_ROW_COUNT), schema);
     if (slice.isOk()) values.push(...slice.value.map(mapRow));
     else lastError = slice.error;

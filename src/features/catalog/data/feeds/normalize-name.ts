@@ -15,7 +15,7 @@ const ACRONYMS = new Set(
   )
 );
 const WORDS_WITHOUT_VOWEL = new Set(
-  'BLDG BLK CRT CTR DR GDN GDNS LTD MT ND NG RD SCH SQ ST STN'.split(' ')
+  'BLDG BLK CRT CTR DR GDN GDNS LTD MT ND NG RD SCH SQ ST STN TSZ'.split(' ')
 );
 /** `ON` and `TO` are absent because they are syllables of place names. */
 const LOWERCASE_WORDS = new Set('AND AT BY FOR OF THE VIA'.split(' '));
@@ -34,7 +34,7 @@ function convertWordCase(word: string, offset: number, name: string): string {
   if (word !== word.toUpperCase()) return word;
   if (ORDINAL_PATTERN.test(word)) return word.toLowerCase();
   if (isAcronym(word)) return word;
-  if (LOWERCASE_WORDS.has(word) && /\w $/.test(name.slice(0, offset))) {
+  if (LOWERCASE_WORDS.has(word) && /[\w.] $/.test(name.slice(0, offset))) {
     return word.toLowerCase();
   }
   const capitalCount = /^O['’]/.test(word) ? 3 : 1;
