@@ -24,7 +24,7 @@ export function getVisitKey({ routeId, stopIndex, stopId }: StopVisit): string {
 }
 
 /** Omits the visits that `catalog` does not list. */
-function resolveVisits(
+export function resolveVisits(
   catalog: Catalog,
   visits: readonly StopVisit[]
 ): RouteVisit[] {
@@ -34,6 +34,21 @@ function resolveVisits(
       ? [{ routeId, stopId, stopIndex, route }]
       : [];
   });
+}
+
+/** Returns every visit of every route that has `routeNumber`. */
+export function listRouteVisits(
+  catalog: Catalog,
+  routeNumber: string
+): RouteVisit[] {
+  return catalog.getRoutesByNumber(routeNumber).flatMap((route) =>
+    route.stopIds.map((stopId, stopIndex) => ({
+      routeId: route.id,
+      stopId,
+      stopIndex,
+      route,
+    }))
+  );
 }
 
 /**
@@ -60,7 +75,7 @@ export function getSourceVisits(
   );
 }
 
-export function createEtaRequest(
+function createEtaRequest(
   visit: RouteVisit,
   kind: EtaRequest['kind']
 ): EtaRequest {
@@ -105,15 +120,9 @@ export function listAnsweredVisits({
   const requiredKeys = new Set(requiredVisits.map(getVisitKey));
   const candidates =
     kind === 'route'
-      ? catalog.getRoutesByNumber(visit.route.number).flatMap((route) =>
-          route.stopIds.map((stopId, stopIndex) => ({
-            routeId: route.id,
-            stopId,
-            stopIndex,
-          }))
-        )
-      : catalog.getVisits(visit.stopId);
-  const otherVisits = resolveVisits(catalog, candidates).filter(
+      ? listRouteVisits(catalog, visit.route.number)
+      : resolveVisits(catalog, catalog.getVisits(visit.stopId));
+  const otherVisits = candidates.filter(
     (candidate) =>
       !requiredKeys.has(getVisitKey(candidate)) &&
       createEtaRequest(candidate, kind).key === key
