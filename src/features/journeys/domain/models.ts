@@ -32,3 +32,16 @@ export interface Journey {
   readonly updatedAt: string;
   readonly sortOrder: number;
 }
+
+export const MAX_LEG_COUNT = 4;
+
+/** A stop that the rider has picked, or one end of a leg. */
+export interface PickedStop extends SavedStop {
+  readonly id: string;
+}
+
+/** A ride on one route between two indexes of its stop list. */
+export type LegSelection = Pick<
+  JourneyLeg,
+  'routeId' | 'boardStopIndex' | 'alightStopIndex'
+>;

@@ -1,12 +1,15 @@
 import { array, number, object, type Schema, string } from 'yup';
 
-import { journeyLegSchema } from './journey-leg-schema';
+import { journeyLegSchema } from '@/features/journeys/domain/journey-leg-schema';
+
 import { PROGRESS_SOURCES, RIDE_STATES, type RideSession } from './models';
 
 const requiredNumber = number().required();
 const nullableNumber = number().nullable().defined();
 
 const sampleSchema = object({
+  lat: requiredNumber,
+  lng: requiredNumber,
   offsetMeters: requiredNumber,
   timeMs: requiredNumber,
 }).required();
@@ -16,8 +19,6 @@ const trackingSchema = object({
   lastFixTimestampMs: nullableNumber,
   candidates: array(
     sampleSchema.shape({
-      lat: requiredNumber,
-      lng: requiredNumber,
       segmentIndex: requiredNumber,
       cost: requiredNumber,
     })

@@ -2,11 +2,12 @@ import { number, object, type ObjectSchema, string } from 'yup';
 
 import { localizedTextSchema } from '@/core/i18n/language';
 import { OPERATOR_IDS } from '@/features/catalog/domain/models';
-import type { JourneyLeg, SavedStop } from '@/features/journeys/domain/models';
 
-const indexSchema = number().integer().min(0).required();
+import type { JourneyLeg, SavedStop } from './models';
 
-const savedStopSchema: ObjectSchema<SavedStop> = object({
+export const indexSchema = number().integer().min(0).required();
+
+export const savedStopSchema: ObjectSchema<SavedStop> = object({
   name: localizedTextSchema.required(),
   lat: number().required(),
   lng: number().required(),
