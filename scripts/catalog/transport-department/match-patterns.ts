@@ -1,13 +1,13 @@
 import { groupByKey } from '@/features/catalog/domain/collections';
 import { getFeedId } from '@/features/catalog/domain/identifiers';
 import type { HeadwayBand } from '@/features/catalog/domain/models';
-import { createSchedule } from '@/features/catalog/domain/schedule';
+import { mergeTimetable } from '@/features/catalog/domain/schedule';
 
 import type { GtfsPattern } from './gtfs';
 import { getSimilarity, type LocatedRoute } from './located-route';
 import { createCandidateFinder } from './published-route';
 
-const MIN_SIMILARITY = 0.3;
+const MIN_SIMILARITY = 0.4;
 
 export interface PatternMatch {
   readonly route: LocatedRoute;
@@ -62,10 +62,7 @@ export function assignTimetables(
           isPreferred(match) || (index === 0 && match.route.serviceType === '1')
       )
       .flatMap(({ pattern }) => pattern.bands);
-    const mergedBands = createSchedule(bands).flatMap((day) =>
-      day.bands.map((band) => ({ ...band, weekdays: day.weekdays }))
-    );
-    if (mergedBands.length > 0) timetables.set(routeId, mergedBands);
+    if (bands.length > 0) timetables.set(routeId, mergeTimetable(bands));
   }
   return timetables;
 }

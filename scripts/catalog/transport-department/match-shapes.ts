@@ -3,7 +3,6 @@ import {
   getDistanceMeters,
   type LngLat,
 } from '@/core/geo/coordinates';
-import { MAX_STOP_TO_SHAPE_METERS } from '@/features/catalog/domain/route-geometry';
 import { alignStopsToShape } from '@/features/catalog/domain/shape-alignment';
 
 import type { PublishedShape } from './csdi-shapes';
@@ -22,6 +21,7 @@ function getMisfitMeters(
   coords: readonly LngLat[]
 ): number {
   const positions = alignStopsToShape(stops, coords);
+  if (!positions) return Infinity;
   const distances = positions.map(({ distanceMeters }) => distanceMeters);
   const distantStopCount = distances.filter(
     (distance) => distance > NEAR_STOP_METERS
@@ -38,10 +38,8 @@ function getMisfitMeters(
   });
 
   const isFit =
-    positions.length >= 2 &&
     !hasDetour &&
-    distantStopCount <= Math.max(1, stops.length * MAX_DISTANT_STOP_SHARE) &&
-    Math.max(...distances) <= MAX_STOP_TO_SHAPE_METERS;
+    distantStopCount <= Math.max(1, stops.length * MAX_DISTANT_STOP_SHARE);
   return isFit ? distances.reduce((sum, distance) => sum + distance) : Infinity;
 }
 

@@ -1,6 +1,7 @@
 import { encode } from '@googlemaps/polyline-codec';
 
 import type { FeedNetwork } from '../domain/models';
+import { mergeServiceHours } from '../domain/schedule';
 import { PACKED_FEED_VERSION, type PackedFeed, packFeed } from './packed-feed';
 import type { NetworkFacts, RouteDetailsSource } from './route-details';
 import { encodeTimetable } from './timetable-codec';
@@ -23,6 +24,7 @@ export interface CatalogFiles {
     readonly version: number;
     readonly feeds: readonly PackedFeed[];
   };
+  readonly 'service-hours.json': DetailFile<string>;
   readonly 'timetables.json': DetailFile<string>;
   readonly 'fares.json': DetailFile<PackedFares>;
   readonly 'shapes.json': DetailFile<string>;
@@ -57,6 +59,10 @@ export function createCatalogFiles(
       lwbNumbers: details.lwbNumbers ?? [],
       holidays: details.holidays ?? [],
     },
+    'service-hours.json': createDetailFile(
+      details.timetablesByRouteId,
+      (bands) => encodeTimetable(mergeServiceHours(bands))
+    ),
     'timetables.json': createDetailFile(
       details.timetablesByRouteId,
       encodeTimetable

@@ -3,7 +3,7 @@ import { groupByKey } from '../domain/collections';
 import { createEquivalentVisitFinder } from '../domain/equivalent-visits';
 import { getBoardingFares } from '../domain/fares';
 import { memoize, memoizeByKey } from '../domain/memoize';
-import { FEED_IDS, type Route } from '../domain/models';
+import { FEED_IDS, type HeadwayBand } from '../domain/models';
 import { createRouteGroups, findOppositeGroup } from '../domain/route-groups';
 import { createRouteSearch } from '../domain/route-search';
 import { createStopGrouper } from '../domain/stop-groups';
@@ -76,39 +76,49 @@ function createRouteQueries(
   feedIndexes: readonly FeedIndex[],
   { jointRouteIds }: RouteDetails
 ): RouteQueries {
-  const routesById = new Map<string, Route>();
-  for (const { routes } of feedIndexes) {
-    for (const route of routes) routesById.set(route.id, route);
-  }
-  const groupsByRouteId = createRouteGroups(
-    feedIndexes.flatMap(({ variantLists }) => variantLists),
-    jointRouteIds
+  const getRoute = memoizeByKey((routeId: string) =>
+    findFeedIndex(feedIndexes, routeId)?.getRoute(routeId)
   );
-  const groupsByNumber = groupByKey(
-    new Set(groupsByRouteId.values()),
-    (group) => group.primaryRoute.number
+  const jointRouteIdsByNumber = groupByKey(
+    jointRouteIds,
+    ([kmbRouteId]) => getRoute(kmbRouteId)?.number
   );
+  const getGroupsByNumber = memoizeByKey((routeNumber: string) =>
+    createRouteGroups(
+      feedIndexes.flatMap((index) => index.getVariantLists(routeNumber)),
+      jointRouteIdsByNumber.get(routeNumber) ?? []
+    )
+  );
+  const getRouteGroup = memoizeByKey((routeId: string) => {
+    const route = getRoute(routeId);
+    return (
+      route &&
+      getGroupsByNumber(route.number).find(({ routes }) =>
+        routes.includes(route)
+      )
+    );
+  });
 
   return {
-    getRoute: (routeId) => routesById.get(routeId),
+    getRoute,
+    getRouteGroup,
     getRoutesByNumber: (routeNumber) =>
-      groupsByNumber.get(routeNumber)?.flatMap(({ routes }) => routes) ?? [],
-    getRouteGroup: (routeId) => groupsByRouteId.get(routeId),
+      getGroupsByNumber(routeNumber).flatMap(({ routes }) => routes),
     getOppositeRouteGroup: (routeId) => {
-      const group = groupsByRouteId.get(routeId);
+      const group = getRouteGroup(routeId);
       return (
         group &&
-        findOppositeGroup(
-          group,
-          groupsByNumber.get(group.primaryRoute.number) ?? []
-        )
+        findOppositeGroup(group, getGroupsByNumber(group.primaryRoute.number))
       );
     },
-    searchRoutes: createRouteSearch(groupsByNumber),
+    searchRoutes: createRouteSearch(
+      new Set(feedIndexes.flatMap(({ feed }) => feed.routes.numbers)),
+      getGroupsByNumber
+    ),
   };
 }
 
-/** Indexes the feeds' routes now, and everything else on first use. */
+/** Indexes the feeds' ids now, and unpacks everything else on first use. */
 export function createCatalog({ feeds, details }: BundledCatalog): Catalog {
   const lwbNumbers = new Set(details.lwbNumbers);
   const holidays = new Set(details.holidays);
@@ -121,6 +131,12 @@ export function createCatalog({ feeds, details }: BundledCatalog): Catalog {
   const stopQueries = createStopQueries(feedIndexes);
   const routeQueries = createRouteQueries(feedIndexes, details);
 
+  /** A feed's own timetable is refreshed daily, so it precedes the bundled one. */
+  const readFeedTimetable = (routeId: string): HeadwayBand[] | undefined => {
+    const feed = findFeedIndex(feedIndexes, routeId)?.feed;
+    const bands = decodeTimetable(feed?.timetablesByRouteId?.[routeId] ?? '[]');
+    return bands.length > 0 ? bands : undefined;
+  };
   const getFares = memoizeByKey((routeId: string) =>
     getBoardingFares(
       routeQueries.getRoute(routeId)?.stopIds.map(stopQueries.getStop) ?? [],
@@ -140,15 +156,13 @@ export function createCatalog({ feeds, details }: BundledCatalog): Catalog {
     }),
     searchStops: createStopSearch(sortedFeeds, stopQueries),
     getShapeCoords: details.readShapeCoords,
-    getTimetable: memoizeByKey((routeId) => {
-      const feed = findFeedIndex(feedIndexes, routeId)?.feed;
-      const feedTimetable = decodeTimetable(
-        feed?.timetablesByRouteId?.[routeId] ?? '[]'
-      );
-      return feedTimetable.length > 0
-        ? feedTimetable
-        : details.readTimetable(routeId);
-    }),
+    getTimetable: memoizeByKey(
+      (routeId) => readFeedTimetable(routeId) ?? details.readTimetable(routeId)
+    ),
+    getServiceHours: memoizeByKey(
+      (routeId) =>
+        readFeedTimetable(routeId) ?? details.readServiceHours(routeId)
+    ),
     getFare: ({ routeId, stopIndex }) => getFares(routeId)[stopIndex],
     isHoliday: (date) => holidays.has(date),
   };

@@ -6,22 +6,22 @@ import {
 } from '@/core/geo/coordinates';
 
 import type { StopDistance } from '../domain/catalog';
-import { findLowerBound } from '../domain/collections';
+import { createIndexMap, findLowerBound } from '../domain/collections';
 import { memoizeByKey } from '../domain/memoize';
 import type { Route, Stop, StopVisit } from '../domain/models';
 import type { RouteVariants } from '../domain/route-groups';
 import {
   MICRODEGREES_PER_DEGREE,
   type PackedFeed,
-  unpackRoutes,
+  unpackRoute,
   unpackStop,
 } from './packed-feed';
 
-/** Queries on one packed feed. A stop is unpacked when it is first needed. */
+/** Queries on one packed feed. A stop or route is unpacked on first use. */
 export interface FeedIndex {
   readonly feed: PackedFeed;
-  readonly routes: readonly Route[];
-  readonly variantLists: readonly RouteVariants[];
+  readonly getRoute: (routeId: string) => Route | undefined;
+  readonly getVariantLists: (routeNumber: string) => RouteVariants[];
   readonly getStop: (stopId: string) => Stop | undefined;
   readonly getHeading: (stopId: string) => number | null;
   readonly getVisits: (stopId: string) => StopVisit[];
@@ -38,23 +38,45 @@ export function createFeedIndex(
 ): FeedIndex {
   const { ids, latMicrodegrees, lngMicrodegrees, headings, routeIndexes } =
     feed.stops;
-  const indexesById = new Map<string, number>();
-  ids.forEach((id, index) => indexesById.set(id, index));
-  const getStopAt = memoizeByKey((index: number) => unpackStop(feed, index));
-
-  const routes = unpackRoutes(feed).map((route): Route =>
-    route.operatorId === 'kmb' && lwbNumbers.has(route.number)
-      ? { ...route, operatorId: 'lwb' }
-      : route
+  const { numbers, primaryIndexes } = feed.routes;
+  const indexesById = createIndexMap(ids);
+  const routeIndexesById = createIndexMap(feed.routes.ids);
+  // A number's route directions are adjacent, so its last one locates them.
+  const lastGroupIndexesByNumber = createIndexMap(
+    primaryIndexes.map((routeIndex) => numbers[routeIndex] ?? '')
   );
-  const { primaryIndexes } = feed.routes;
+
+  const getStopAt = memoizeByKey((index: number) => unpackStop(feed, index));
+  const getRouteAt = memoizeByKey((index: number): Route => {
+    const route = unpackRoute(feed, index);
+    return route.operatorId === 'kmb' && lwbNumbers.has(route.number)
+      ? { ...route, operatorId: 'lwb' }
+      : route;
+  });
+  const getVariants = (groupIndex: number): Route[] => {
+    const variants: Route[] = [];
+    const endIndex = primaryIndexes[groupIndex + 1] ?? numbers.length;
+    let index = primaryIndexes[groupIndex] ?? endIndex;
+    for (; index < endIndex; index++) variants.push(getRouteAt(index));
+    return variants;
+  };
 
   return {
     feed,
-    routes,
-    variantLists: primaryIndexes.map((routeIndex, index) =>
-      routes.slice(routeIndex, primaryIndexes[index + 1])
-    ),
+
+    getRoute: (routeId) => {
+      const index = routeIndexesById.get(routeId);
+      return index === undefined ? undefined : getRouteAt(index);
+    },
+
+    getVariantLists: (routeNumber) => {
+      const variantLists: RouteVariants[] = [];
+      let index = lastGroupIndexesByNumber.get(routeNumber) ?? -1;
+      for (; numbers[primaryIndexes[index] ?? -1] === routeNumber; index--) {
+        variantLists.unshift(getVariants(index));
+      }
+      return variantLists;
+    },
 
     getStop: (stopId) => {
       const index = indexesById.get(stopId) ?? Infinity;
@@ -66,8 +88,7 @@ export function createFeedIndex(
     getVisits: (stopId) => {
       const visits: StopVisit[] = [];
       for (const index of routeIndexes[indexesById.get(stopId) ?? -1] ?? []) {
-        const route = routes[index];
-        if (!route) continue;
+        const route = getRouteAt(index);
         let stopIndex = route.stopIds.indexOf(stopId);
         while (stopIndex >= 0) {
           visits.push({ routeId: route.id, stopId, stopIndex });

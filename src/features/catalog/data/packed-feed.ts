@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@/core/i18n/language';
 
-import { compareStrings } from '../domain/collections';
+import { compareStrings, createIndexMap } from '../domain/collections';
 import type {
   Direction,
   FeedId,
@@ -34,7 +34,7 @@ export interface PackedStops {
   readonly routeIndexes: readonly (readonly number[])[];
 }
 
-/** Columns, with the variants of a route direction adjacent. */
+/** Columns, sorted by number, with a route direction's variants adjacent. */
 export interface PackedRoutes {
   readonly ids: readonly string[];
   readonly operatorIds: readonly OperatorId[];
@@ -115,7 +115,7 @@ function packRoutes(
   stopIds: readonly string[]
 ): PackedRoutes {
   const routes = variantLists.flat();
-  const stopIndexesById = new Map(stopIds.map((id, index) => [id, index]));
+  const stopIndexesById = createIndexMap(stopIds);
   const terminusNames: LocalizedText[] = [];
   const nameIndexesByKey = new Map<string, number>();
   const getNameIndex = (name: LocalizedText): number => {
@@ -182,13 +182,14 @@ export function unpackStop({ feedId, stops }: PackedFeed, index: number): Stop {
 
 const EMPTY_NAME: LocalizedText = { en: '', 'zh-Hant': '', 'zh-Hans': '' };
 
-export function unpackRoutes({ feedId, stops, routes }: PackedFeed): Route[] {
+export function unpackRoute(
+  { feedId, stops, routes }: PackedFeed,
+  index: number
+): Route {
   const stopIds = stops.ids;
-  const getStopId = (stopIndex: number): string => stopIds[stopIndex] ?? '';
-  const getName = (nameIndex = -1): LocalizedText =>
-    routes.terminusNames[nameIndex] ?? EMPTY_NAME;
-  return routes.ids.map((id, index) => ({
-    id,
+  const { terminusNames } = routes;
+  return {
+    id: routes.ids[index] ?? '',
     operatorId: routes.operatorIds[index] ?? feedId,
     number: routes.numbers[index] ?? '',
     direction: routes.directions[index] ?? 'out',
@@ -196,10 +197,12 @@ export function unpackRoutes({ feedId, stops, routes }: PackedFeed): Route[] {
     feedRouteId: routes.feedRouteIds[index] ?? '',
     region: routes.regions[index] ?? null,
     isCircular: routes.circularFlags[index] ?? false,
-    originName: getName(routes.originIndexes[index]),
-    destName: getName(routes.destIndexes[index]),
-    stopIds: routes.stopIndexes[index]?.map(getStopId) ?? [],
-  }));
+    originName: terminusNames[routes.originIndexes[index] ?? -1] ?? EMPTY_NAME,
+    destName: terminusNames[routes.destIndexes[index] ?? -1] ?? EMPTY_NAME,
+    stopIds: (routes.stopIndexes[index] ?? []).map(
+      (stopIndex) => stopIds[stopIndex] ?? ''
+    ),
+  };
 }
 
 /** Reverses {@link packFeed}, except for list order and coordinate rounding. */
@@ -211,7 +214,7 @@ export function unpackFeed(feed: PackedFeed): FeedNetwork {
     stops: feed.stops.latMicrodegrees.map((_, index) =>
       unpackStop(feed, index)
     ),
-    routes: unpackRoutes(feed),
+    routes: feed.routes.ids.map((_, index) => unpackRoute(feed, index)),
     ...(timetablesByRouteId && {
       timetablesByRouteId: mapValues(timetablesByRouteId, decodeTimetable),
     }),

@@ -69,6 +69,10 @@ export function readBundledCatalog(
         () => loadDetailFile('timetables.json'),
         decodeTimetable
       ),
+      readServiceHours: createDetailReader(
+        () => loadDetailFile('service-hours.json'),
+        decodeTimetable
+      ),
       readFareStops: createDetailReader(
         () => loadDetailFile('fares.json'),
         decodeFareStops

@@ -22,6 +22,9 @@ export interface RouteDetails extends NetworkFacts {
   readonly readTimetable: (
     routeId: string
   ) => readonly HeadwayBand[] | undefined;
+  readonly readServiceHours: (
+    routeId: string
+  ) => readonly HeadwayBand[] | undefined;
   readonly readFareStops: (routeId: string) => readonly FareStop[] | undefined;
   readonly readShapeCoords: (routeId: string) => readonly LngLat[] | undefined;
 }

@@ -69,6 +69,13 @@ export interface Catalog {
   readonly getTimetable: (
     routeId: string
   ) => readonly HeadwayBand[] | undefined;
+  /**
+   * Returns bands that cover the same times as the timetable. They can lack
+   * headways, and cost a small fraction of the timetable to load.
+   */
+  readonly getServiceHours: (
+    routeId: string
+  ) => readonly HeadwayBand[] | undefined;
   /** Returns the adult fare in HKD for boarding at `visit`. */
   readonly getFare: (visit: StopVisit) => number | undefined;
   /** @param date - A Hong Kong date as `YYYY-MM-DD`. */

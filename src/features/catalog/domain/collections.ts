@@ -33,3 +33,12 @@ export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** Maps each value to its last index. */
+export function createIndexMap<Value>(
+  values: readonly Value[]
+): Map<Value, number> {
+  const indexesByValue = new Map<Value, number>();
+  values.forEach((value, index) => indexesByValue.set(value, index));
+  return indexesByValue;
+}

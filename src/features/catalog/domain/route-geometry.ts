@@ -12,9 +12,6 @@ import type { StopPositions } from './stop-alignment';
 
 export { getPositionAtOffset } from './polyline';
 
-/** A stop farther than this from the shape shows that the route has changed. */
-export const MAX_STOP_TO_SHAPE_METERS = 550;
-
 /** The line that a route follows from its first stop to its last. */
 export interface RoutePath extends Polyline {
   /** One non-decreasing offset for each stop index, starting at 0. */
@@ -27,13 +24,10 @@ function createShapePath(
   stops: readonly Coordinates[],
   shapeCoords: readonly LngLat[]
 ): RoutePath | undefined {
-  const positions = alignStopsToShape(stops, shapeCoords);
+  const positions = alignStopsToShape(stops, shapeCoords) ?? [];
   const startMeters = positions[0]?.offsetMeters ?? 0;
   const endMeters = positions.at(-1)?.offsetMeters ?? 0;
-  const hasDistantStop = positions.some(
-    ({ distanceMeters }) => distanceMeters > MAX_STOP_TO_SHAPE_METERS
-  );
-  if (hasDistantStop || endMeters === startMeters) return undefined;
+  if (endMeters === startMeters) return undefined;
 
   const shape = createPolyline(shapeCoords);
   return {

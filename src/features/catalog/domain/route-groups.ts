@@ -1,4 +1,4 @@
-import type { OperatorId, Route, RouteGroup } from './models';
+import type { Route, RouteGroup } from './models';
 
 /** A KMB or LWB route and the Citybus route that runs the same trip. */
 export type JointRouteIds = readonly [kmbRouteId: string, ctbRouteId: string];
@@ -6,41 +6,44 @@ export type JointRouteIds = readonly [kmbRouteId: string, ctbRouteId: string];
 /** One feed's service variants of a route direction, the regular one first. */
 export type RouteVariants = readonly Route[];
 
-function createRouteGroup(primaryRoute: Route, routes: Route[]): RouteGroup {
-  const operatorIds: OperatorId[] = [];
-  for (const { operatorId } of routes) {
-    if (!operatorIds.includes(operatorId)) operatorIds.push(operatorId);
-  }
-  return { primaryRoute, routes, operatorIds };
+function joinGroups(first: RouteGroup, second: RouteGroup): RouteGroup {
+  return {
+    primaryRoute: first.primaryRoute,
+    routes: [...first.routes, ...second.routes],
+    operatorIds: [...first.operatorIds, ...second.operatorIds],
+  };
 }
 
 /**
- * Returns each route's group, joining the two operators' variants of a joint
- * route. A pair is ignored if either route is missing or already joined.
+ * Returns the groups of one route number, joining the two operators' variants
+ * of a joint route. A pair is ignored if a route is missing or already joined.
  */
 export function createRouteGroups(
   variantLists: readonly RouteVariants[],
   jointRouteIds: readonly JointRouteIds[]
-): Map<string, RouteGroup> {
-  const groupsByRouteId = new Map<string, RouteGroup>();
-  const addGroup = (routes: readonly Route[]): void => {
-    if (!routes[0]) return;
-    const group = createRouteGroup(routes[0], [...routes]);
-    for (const route of routes) groupsByRouteId.set(route.id, group);
-  };
+): RouteGroup[] {
+  let groups = variantLists.flatMap((routes): RouteGroup | [] => {
+    const primaryRoute = routes[0];
+    return primaryRoute
+      ? { primaryRoute, routes, operatorIds: [primaryRoute.operatorId] }
+      : [];
+  });
 
-  variantLists.forEach(addGroup);
-  for (const [kmbRouteId, ctbRouteId] of jointRouteIds) {
-    const kmbGroup = groupsByRouteId.get(kmbRouteId);
-    const ctbGroup = groupsByRouteId.get(ctbRouteId);
-    if (
-      kmbGroup?.operatorIds.length === 1 &&
-      ctbGroup?.operatorIds.length === 1
-    ) {
-      addGroup([...kmbGroup.routes, ...ctbGroup.routes]);
-    }
+  for (const routeIds of jointRouteIds) {
+    const [kmbGroup, ctbGroup] = routeIds.map((routeId) =>
+      groups.find(
+        ({ routes, operatorIds }) =>
+          operatorIds.length === 1 && routes.some(({ id }) => id === routeId)
+      )
+    );
+    if (!kmbGroup || !ctbGroup) continue;
+    groups = groups
+      .filter((group) => group !== ctbGroup)
+      .map((group) =>
+        group === kmbGroup ? joinGroups(group, ctbGroup) : group
+      );
   }
-  return groupsByRouteId;
+  return groups;
 }
 
 /** Returns the return direction of `group` among the groups of its number. */

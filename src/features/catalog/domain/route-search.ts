@@ -15,8 +15,10 @@ export function normalizeRouteQuery(query: string): string {
     .toUpperCase();
 }
 
-const getSortKey = memoizeByKey((routeNumber: string) =>
-  routeNumber.replace(/\d+/, (digits) => digits.padStart(5, '0'))
+/** Ends with the number itself, so that 01 and 1 do not compare equal. */
+const getSortKey = memoizeByKey(
+  (routeNumber: string) =>
+    `${routeNumber.replace(/\d+/, (digits) => digits.padStart(5, '0'))} ${routeNumber}`
 );
 
 /** Natural order: 2, 11, 11A, 101, A21, N21. */
@@ -26,10 +28,11 @@ export function compareRouteNumbers(first: string, second: string): number {
 
 /** Creates the prefix search over route numbers. */
 export function createRouteSearch(
-  groupsByNumber: ReadonlyMap<string, readonly RouteGroup[]>
+  routeNumbers: ReadonlySet<string>,
+  getGroupsByNumber: (routeNumber: string) => readonly RouteGroup[]
 ): (query: string) => RouteSearchResult {
   // A number sorts before every number that extends it, so exact matches lead.
-  const sortedNumbers = [...groupsByNumber.keys()].sort(compareRouteNumbers);
+  const sortedNumbers = [...routeNumbers].sort(compareRouteNumbers);
 
   return (query) => {
     const prefix = normalizeRouteQuery(query);
@@ -39,9 +42,7 @@ export function createRouteSearch(
     );
     nextCharacters.delete('');
     return {
-      routeGroups: numbers.flatMap(
-        (number) => groupsByNumber.get(number) ?? []
-      ),
+      routeGroups: numbers.flatMap(getGroupsByNumber),
       nextCharacters: [...nextCharacters].sort(),
     };
   };

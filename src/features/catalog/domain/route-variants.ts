@@ -1,5 +1,6 @@
 import { compareStrings, groupByKey } from './collections';
 import type { Route } from './models';
+import { compareRouteNumbers } from './route-search';
 
 /** The regular service first. The id makes the order total. */
 function compareVariants(first: Route, second: Route): number {
@@ -22,8 +23,7 @@ function countSharedSegments(variant: Route, route: Route): number {
  * A minibus or MTR Bus special trip that runs one way is always listed as
  * outbound, so a variant belongs to the direction whose stops it follows.
  */
-function groupByTravelDirection(routes: readonly Route[]): Route[][] {
-  const sortedRoutes = [...routes].sort(compareVariants);
+function groupByTravelDirection(sortedRoutes: Route[]): Route[][] {
   const outbound = sortedRoutes.find((route) => route.direction === 'out');
   const inbound = sortedRoutes.find((route) => route.direction === 'in');
   if (!outbound || !inbound) return [sortedRoutes];
@@ -46,14 +46,19 @@ function groupByTravelDirection(routes: readonly Route[]): Route[][] {
 
 /**
  * Groups one feed's routes by number, minibus region and direction of travel.
- * Each group starts with its regular service, and outbound precedes inbound.
+ * Numbers are in natural order, outbound precedes inbound, and each group
+ * starts with its regular service.
  */
 export function groupRouteVariants(routes: readonly Route[]): Route[][] {
+  const sortedRoutes = [...routes].sort(
+    (first, second) =>
+      compareRouteNumbers(first.number, second.number) ||
+      compareStrings(first.region ?? '', second.region ?? '') ||
+      compareVariants(first, second)
+  );
   const routesByLine = groupByKey(
-    routes,
+    sortedRoutes,
     (route) => `${route.number} ${route.region}`
   );
-  return [...routesByLine]
-    .sort(([firstKey], [secondKey]) => compareStrings(firstKey, secondKey))
-    .flatMap(([, lineRoutes]) => groupByTravelDirection(lineRoutes));
+  return [...routesByLine.values()].flatMap(groupByTravelDirection);
 }

@@ -13,6 +13,9 @@ import { getCoordOffsets } from './polyline';
  */
 const RIGHT_SIDE_COST_METERS = 8;
 
+/** A stop farther than this from the shape shows that the route has changed. */
+const MAX_STOP_TO_SHAPE_METERS = 550;
+
 export interface ShapePosition {
   /** The distance along the shape from its first point. */
   readonly offsetMeters: number;
@@ -32,6 +35,7 @@ interface Segment {
 
 /** The cheapest way to put one stop on one segment, after the earlier stops. */
 interface Placement extends ShapePosition {
+  readonly segment: Segment;
   readonly totalCost: number;
   readonly previous: Placement | undefined;
 }
@@ -77,6 +81,7 @@ function placeStop(
   return {
     offsetMeters,
     distanceMeters,
+    segment,
     totalCost: (previous?.totalCost ?? 0) + distanceMeters + sideCost,
     previous,
   };
@@ -89,23 +94,44 @@ function selectCheaper(
   return first && first.totalCost <= second.totalCost ? first : second;
 }
 
-/** Returns the cheapest placement of `stop` on each segment. */
+/** A cheap test that rules out most segments. */
+function findNearbySegments(
+  stop: Coordinates,
+  segments: readonly Segment[]
+): Segment[] {
+  const stopX = stop.lng * METERS_PER_DEGREE_LNG;
+  const stopY = stop.lat * METERS_PER_DEGREE_LAT;
+  return segments.filter(({ x, y, lengthMeters }) => {
+    const reachMeters = lengthMeters + MAX_STOP_TO_SHAPE_METERS;
+    const east = stopX - x;
+    const north = stopY - y;
+    return east * east + north * north <= reachMeters * reachMeters;
+  });
+}
+
+/** Returns the cheapest placement of `stop` on each segment that it can follow. */
 function extendPlacements(
   stop: Coordinates,
   segments: readonly Segment[],
   previousPlacements: readonly Placement[]
 ): Placement[] {
+  const placements: Placement[] = [];
   let cheapestEarlier: Placement | undefined;
-  return segments.map((segment, index) => {
-    const sameSegment = previousPlacements[index];
-    if (!sameSegment) return placeStop(stop, segment, undefined);
-    const afterEarlier =
+  let index = 0;
+  for (const segment of segments) {
+    let previous = previousPlacements[index];
+    while (previous && previous.segment.offsetMeters < segment.offsetMeters) {
+      cheapestEarlier = selectCheaper(cheapestEarlier, previous);
+      previous = previousPlacements[++index];
+    }
+    let placement =
       cheapestEarlier && placeStop(stop, segment, cheapestEarlier);
-    cheapestEarlier = selectCheaper(cheapestEarlier, sameSegment);
-    return afterEarlier && cheapestEarlier !== sameSegment
-      ? afterEarlier
-      : selectCheaper(afterEarlier, placeStop(stop, segment, sameSegment));
-  });
+    if (previous?.segment === segment) {
+      placement = selectCheaper(placement, placeStop(stop, segment, previous));
+    }
+    if (placement) placements.push(placement);
+  }
+  return placements;
 }
 
 /**
@@ -113,23 +139,29 @@ function extendPlacements(
  * their distances to it. The nearest point alone would be wrong on a loop and
  * wherever the route passes a stop before it serves it.
  *
- * @returns One position for each stop, or none if the shape has no length.
+ * @returns One position for each stop, or undefined if a stop is over 550 m
+ * from the shape.
  */
 export function alignStopsToShape(
   stops: readonly Coordinates[],
   shapeCoords: readonly LngLat[]
-): ShapePosition[] {
-  const segments = createSegments(shapeCoords);
-  const lastPlacements = stops.reduce<Placement[]>(
-    (placements, stop) => extendPlacements(stop, segments, placements),
-    []
-  );
+): ShapePosition[] | undefined {
+  const allSegments = createSegments(shapeCoords);
+  let placements: Placement[] | undefined;
+  for (const stop of stops) {
+    const segments = findNearbySegments(stop, allSegments);
+    placements = (
+      placements
+        ? extendPlacements(stop, segments, placements)
+        : segments.map((segment) => placeStop(stop, segment, undefined))
+    ).filter(
+      ({ distanceMeters }) => distanceMeters <= MAX_STOP_TO_SHAPE_METERS
+    );
+  }
+  if (!placements?.length) return undefined;
 
   const positions: ShapePosition[] = [];
-  let placement = lastPlacements.reduce<Placement | undefined>(
-    selectCheaper,
-    undefined
-  );
+  let placement: Placement | undefined = placements.reduce(selectCheaper);
   for (; placement; placement = placement.previous) {
     const { offsetMeters, distanceMeters } = placement;
     positions.unshift({ offsetMeters, distanceMeters });

@@ -1,47 +1,53 @@
 /** Lower is better. */
-export const MATCH_RANKS = {
-  exact: 0,
-  prefix: 1,
-  phrase: 2,
-  words: 3,
-} as const;
+const RANKS = { exact: 0, prefix: 1, wordStart: 2, other: 3 } as const;
 
-const SEPARATORS = /[ ,.'’()\-，、（）\u3000]/g;
+/** Whitespace and punctuation, including every regular expression symbol. */
+const SEPARATORS = /[\s!-/:-@[-`{-~’、。]+/;
+const CHINESE_CHARACTER = /[\u2e80-\uffff]/;
+const STEM_LENGTH = 2;
 
-export interface NameQuery {
-  readonly phrase: string;
-  readonly words: readonly string[];
+export interface NameMatcher {
+  /** Whether to search the Chinese names instead of the English ones. */
   readonly isChinese: boolean;
+  /** A substring of every match, which rules out most names cheaply. */
+  readonly stem: string;
+  /** Returns how well a lower-case name matches, or undefined if it does not. */
+  readonly rankName: (name: string) => number | undefined;
 }
 
-/** Drops case, spaces and punctuation, so that "mongkok" finds "Mong Kok". */
-export function normalizeNames(names: readonly string[]): string[] {
-  // One pass over the joined text is several times faster than one a name.
-  return names.join('\n').toLowerCase().replace(SEPARATORS, '').split('\n');
-}
+/**
+ * Matches names that hold every word of `query` in any order, or its letters
+ * with other spacing: "mongkok" finds "Mong Kok".
+ *
+ * @returns Undefined if `query` has no word.
+ */
+export function createNameMatcher(query: string): NameMatcher | undefined {
+  const words = query
+    .normalize('NFKC')
+    .toLowerCase()
+    .split(SEPARATORS)
+    .filter((word) => word !== '');
+  if (!words[0]) return undefined;
+  const phrase = words.join(' ');
+  const isChinese = CHINESE_CHARACTER.test(phrase);
+  const spacedLetters = new RegExp([...words.join('')].join("[ '’]?"));
 
-export function parseNameQuery(query: string): NameQuery {
-  const words = normalizeNames(query.normalize('NFKC').split(/\s+/)).filter(
-    (word) => word !== ''
-  );
   return {
-    phrase: words.join(''),
-    words,
-    isChinese: /[\u2e80-\uffff]/.test(query.normalize('NFKC')),
+    isChinese,
+    stem: words[0].slice(0, STEM_LENGTH),
+    rankName: (name) => {
+      const index = name.indexOf(phrase);
+      if (index === 0) return name === phrase ? RANKS.exact : RANKS.prefix;
+      if (index > 0) {
+        return isChinese || name[index - 1] === ' '
+          ? RANKS.wordStart
+          : RANKS.other;
+      }
+      const spacedIndex = name.search(spacedLetters);
+      if (spacedIndex === 0) return RANKS.prefix;
+      return spacedIndex > 0 || words.every((word) => name.includes(word))
+        ? RANKS.other
+        : undefined;
+    },
   };
-}
-
-/** Returns how well a normalized name matches, or undefined if it does not. */
-export function rankName(
-  name: string,
-  { phrase, words }: NameQuery
-): number | undefined {
-  const phraseIndex = name.indexOf(phrase);
-  if (phraseIndex > 0) return MATCH_RANKS.phrase;
-  if (phraseIndex === 0) {
-    return name === phrase ? MATCH_RANKS.exact : MATCH_RANKS.prefix;
-  }
-  return words.every((word) => name.includes(word))
-    ? MATCH_RANKS.words
-    : undefined;
 }

@@ -6,6 +6,7 @@ import {
 } from '@/core/time/hong-kong-time';
 
 import type { Catalog } from './catalog';
+import { memoizeByKey } from './memoize';
 import type { HeadwayBand } from './models';
 
 /** A route is in service from this long before a departure from the terminus. */
@@ -15,7 +16,10 @@ const TRIP_MINUTES = 60;
 /** Covers a weekly service whose next day is a public holiday. */
 const NEXT_START_SEARCH_MS = 15 * DAY_MS;
 
-export type TimetableSource = Pick<Catalog, 'getTimetable' | 'isHoliday'>;
+type TimetableSource = Pick<
+  Catalog,
+  'getTimetable' | 'getServiceHours' | 'isHoliday'
+>;
 
 export type ServiceStatus =
   | { readonly kind: 'running' }
@@ -39,38 +43,69 @@ interface ServicePeriod extends TimeWindow {
   readonly band: HeadwayBand;
 }
 
-/** Returns the periods that overlap `window`, in no particular order. */
-function findServicePeriods(
+/** The part of a time window, in minutes from one service day's midnight. */
+interface ServiceDay {
+  readonly dayMs: number;
+  readonly weekday: number;
+  readonly fromMinute: number;
+  readonly toMinute: number;
+}
+
+/** Nearby asks about the same days for hundreds of routes. */
+const getCalendarDay = memoizeByKey((dayMs: number) => ({
+  date: getHongKongDate(dayMs),
+  weekday: getHongKongWeekday(dayMs),
+}));
+
+/** Includes the day before `window`, whose service can run past midnight. */
+function listServiceDays(
   source: TimetableSource,
-  routeIds: readonly string[],
   window: TimeWindow
-): ServicePeriod[] {
-  const periods: ServicePeriod[] = [];
-  // The previous service day can run past midnight.
+): ServiceDay[] {
+  const days: ServiceDay[] = [];
   const firstDayMs = getStartOfHongKongDayMs(window.startMs) - DAY_MS;
   for (let dayMs = firstDayMs; dayMs <= window.endMs; dayMs += DAY_MS) {
-    const weekday = source.isHoliday(getHongKongDate(dayMs))
-      ? 0
-      : getHongKongWeekday(dayMs);
-    const fromMinute = (window.startMs - dayMs) / MINUTE_MS;
-    const toMinute = (window.endMs - dayMs) / MINUTE_MS;
-    for (const routeId of routeIds) {
-      for (const band of source.getTimetable(routeId) ?? []) {
-        if (
-          band.endMinute >= fromMinute &&
-          band.startMinute <= toMinute &&
-          band.weekdays.includes(weekday)
-        ) {
-          periods.push({
-            band,
-            startMs: dayMs + band.startMinute * MINUTE_MS,
-            endMs: dayMs + band.endMinute * MINUTE_MS,
-          });
-        }
-      }
-    }
+    const { date, weekday } = getCalendarDay(dayMs);
+    days.push({
+      dayMs,
+      weekday: source.isHoliday(date) ? 0 : weekday,
+      fromMinute: (window.startMs - dayMs) / MINUTE_MS,
+      toMinute: (window.endMs - dayMs) / MINUTE_MS,
+    });
   }
-  return periods;
+  return days;
+}
+
+function overlapsDay(band: HeadwayBand, day: ServiceDay): boolean {
+  return (
+    band.endMinute >= day.fromMinute &&
+    band.startMinute <= day.toMinute &&
+    band.weekdays.includes(day.weekday)
+  );
+}
+
+/** Returns the periods of `bands` that overlap `window`. */
+function findServicePeriods(
+  source: TimetableSource,
+  bands: readonly HeadwayBand[],
+  window: TimeWindow
+): ServicePeriod[] {
+  return listServiceDays(source, window).flatMap((day) =>
+    bands
+      .filter((band) => overlapsDay(band, day))
+      .map((band) => ({
+        band,
+        startMs: day.dayMs + band.startMinute * MINUTE_MS,
+        endMs: day.dayMs + band.endMinute * MINUTE_MS,
+      }))
+  );
+}
+
+function collectBands(
+  routeIds: readonly string[],
+  getBands: Catalog['getTimetable']
+): HeadwayBand[] {
+  return routeIds.flatMap((routeId) => getBands(routeId) ?? []);
 }
 
 /**
@@ -82,12 +117,13 @@ export function isInService(
   routeIds: readonly string[],
   nowMs: number
 ): boolean | null {
-  if (!routeIds.some(source.getTimetable)) return null;
-  const periods = findServicePeriods(source, routeIds, {
+  const bands = collectBands(routeIds, source.getServiceHours);
+  if (bands.length === 0) return null;
+  const days = listServiceDays(source, {
     startMs: nowMs - TRIP_MINUTES * MINUTE_MS,
     endMs: nowMs + LEAD_MINUTES * MINUTE_MS,
   });
-  return periods.length > 0;
+  return days.some((day) => bands.some((band) => overlapsDay(band, day)));
 }
 
 export function getServiceStatus(
@@ -99,7 +135,8 @@ export function getServiceStatus(
   if (isRunning === null) return { kind: 'unknown' };
   if (isRunning) return { kind: 'running' };
 
-  const startTimes = findServicePeriods(source, routeIds, {
+  const bands = collectBands(routeIds, source.getServiceHours);
+  const startTimes = findServicePeriods(source, bands, {
     startMs: nowMs,
     endMs: nowMs + NEXT_START_SEARCH_MS,
   }).map(({ startMs }) => startMs);
@@ -115,7 +152,8 @@ export function getHeadway(
   routeIds: readonly string[],
   timeMs: number
 ): Headway | undefined {
-  const periods = findServicePeriods(source, routeIds, {
+  const bands = collectBands(routeIds, source.getTimetable);
+  const periods = findServicePeriods(source, bands, {
     startMs: timeMs,
     endMs: timeMs,
   });
@@ -149,7 +187,8 @@ export function getScheduledDepartures(
   routeIds: readonly string[],
   window: TimeWindow
 ): number[] {
-  const departures = findServicePeriods(source, routeIds, window)
+  const bands = collectBands(routeIds, source.getTimetable);
+  const departures = findServicePeriods(source, bands, window)
     .flatMap(listDepartures)
     .filter((timeMs) => timeMs >= window.startMs && timeMs <= window.endMs);
   return [...new Set(departures)].sort((first, second) => first - second);
