@@ -1,0 +1,56 @@
+import { defineMessages } from '@/core/i18n/define-messages';
+
+export const rideMessages = defineMessages({
+  en: {
+    channelName: 'Get-off prompts',
+    serviceTitle: 'Ride in progress',
+    serviceBody: 'Yau Lok will tell you when to get off.',
+    findingBus: 'Finding your bus…',
+    waitingFor: (route: string) => `Waiting for ${route}`,
+    changeTo: (route: string) => `Change to ${route}`,
+    arrived: 'You’ve arrived',
+    stopped: 'Ride stopped',
+    openRide: 'Opens your ride',
+    replaceTitle: 'Stop your current ride?',
+    replaceMessage: (route: string, stop: string) =>
+      `You’re on route ${route} to ${stop}. A new ride ends its prompts.`,
+    startNewRide: 'Start new ride',
+    keepRide: 'Keep current ride',
+    alertUnavailable:
+      'An alert can’t be set for this stop. Choose a later one.',
+  },
+  'zh-Hant': {
+    channelName: '落車提示',
+    serviceTitle: '行程進行中',
+    serviceBody: '「有落」會提你落車。',
+    findingBus: '正在確認你的位置…',
+    waitingFor: (route) => `等候 ${route}`,
+    changeTo: (route) => `轉乘 ${route}`,
+    arrived: '已到達',
+    stopped: '行程已結束',
+    openRide: '開啟目前行程',
+    replaceTitle: '結束目前的行程？',
+    replaceMessage: (route, stop) =>
+      `你正乘搭 ${route} 前往${stop}。開始新行程後，原有的落車提示會停止。`,
+    startNewRide: '開始新行程',
+    keepRide: '繼續目前行程',
+    alertUnavailable: '這個車站不能設定落車提示，請選擇之後的車站。',
+  },
+  'zh-Hans': {
+    channelName: '下车提醒',
+    serviceTitle: '行程进行中',
+    serviceBody: '“有落”会提醒你下车。',
+    findingBus: '正在确认你的位置…',
+    waitingFor: (route) => `等候 ${route}`,
+    changeTo: (route) => `换乘 ${route}`,
+    arrived: '已到达',
+    stopped: '行程已结束',
+    openRide: '打开当前行程',
+    replaceTitle: '结束当前行程？',
+    replaceMessage: (route, stop) =>
+      `你正乘坐 ${route} 前往${stop}。开始新行程后，原有的下车提醒将停止。`,
+    startNewRide: '开始新行程',
+    keepRide: '继续当前行程',
+    alertUnavailable: '该车站无法设置下车提醒，请选择之后的车站。',
+  },
+});
