@@ -24,6 +24,9 @@ import {
   type MapRendererProps,
   PRESS_RADIUS,
 } from '@/features/map/presentation/map-renderer';
+import { MAP_IMAGES } from '@/features/map/presentation/style/map-images';
+
+import { getAssetUrl } from './asset-url';
 
 /** End-to-end tests reach the map through its container. */
 export interface MapContainer extends HTMLDivElement {
@@ -46,6 +49,13 @@ function moveCamera(map: Map, camera: MapCamera, duration: number): void {
     ],
     duration,
   });
+}
+
+async function addImages(map: Map): Promise<void> {
+  for (const [name, asset] of Object.entries(MAP_IMAGES)) {
+    const { data } = await map.loadImage(getAssetUrl(asset));
+    if (!map.hasImage(name)) map.addImage(name, data);
+  }
 }
 
 function drawOverlay(map: Map, overlay: MapOverlay): void {
@@ -106,6 +116,7 @@ export function BrowserMapRenderer({
       touchPitch: false,
     });
     map.touchZoomRotate.disableRotation();
+    map.setMissingStyleImageResolver(() => addImages(map));
     map.on('click', ({ point }) => reportPress(map, point));
     map.on('movestart', ({ originalEvent }) => {
       if (originalEvent) reportGestureStart();

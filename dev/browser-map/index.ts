@@ -1,6 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { Asset } from 'expo-asset';
 import { addProtocol } from 'maplibre-gl';
 import { PMTiles, Protocol } from 'pmtiles';
 
@@ -8,11 +7,8 @@ import { memoize } from '@/features/catalog/domain/memoize';
 import { GLYPH_ASSETS } from '@/features/map/data/glyph-assets';
 import type { MapServices } from '@/features/map/presentation/map-context';
 
+import { getAssetUrl } from './asset-url';
 import { BrowserMapRenderer } from './browser-map-renderer';
-
-function getAssetUrl(asset: unknown): string {
-  return new URL(Asset.fromModule(asset as number).uri, location.origin).href;
-}
 
 function registerGlyphProtocol(): string {
   addProtocol('glyphs', async ({ url }, { signal }) => {

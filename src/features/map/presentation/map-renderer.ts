@@ -2,6 +2,7 @@ import type {
   CircleLayerSpecification,
   LineLayerSpecification,
   StyleSpecification,
+  SymbolLayerSpecification,
 } from '@maplibre/maplibre-react-native';
 import type { Feature, FeatureCollection } from 'geojson';
 
@@ -15,7 +16,8 @@ export const PRESS_RADIUS = 24;
 
 export type OverlayLayer =
   | Omit<CircleLayerSpecification, 'source'>
-  | Omit<LineLayerSpecification, 'source'>;
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<SymbolLayerSpecification, 'source'>;
 
 /** A GeoJSON source and its layers, drawn above the basemap. */
 export interface MapOverlay {

@@ -2,6 +2,7 @@ import {
   Camera,
   type CameraRef,
   GeoJSONSource,
+  Images,
   Layer,
   Map,
 } from '@maplibre/maplibre-react-native';
@@ -16,6 +17,7 @@ import {
   type MapRendererProps,
   PRESS_RADIUS,
 } from './map-renderer';
+import { MAP_IMAGES } from './style/map-images';
 
 const HITBOX = {
   top: PRESS_RADIUS,
@@ -99,6 +101,7 @@ export function NativeMapRenderer({
         maxZoom={MAX_ZOOM}
         maxBounds={MAP_BOUNDS}
       />
+      <Images images={MAP_IMAGES} />
       {overlays.map((overlay) => (
         <OverlaySource key={overlay.id} overlay={overlay} />
       ))}

@@ -43,7 +43,7 @@ export function useOverlays({
       () => createSelectedStopOverlay(selectedStop, colors),
       [selectedStop, colors]
     ),
-    useMemo(() => createBusOverlay(buses ?? [], colors), [buses, colors]),
+    useMemo(() => createBusOverlay(buses ?? []), [buses]),
     useMemo(() => createPositionOverlay(position), [position]),
   ];
 }

@@ -4,14 +4,13 @@ import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
-import { useServiceTimeMs } from '@/features/arrivals/presentation/use-arrival-display';
-import { listStopRoutes } from '@/features/arrivals/domain/stop-routes';
 import type { StopGroup } from '@/features/catalog/domain/models';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 
 import { findNearestStopGroup } from '../../domain/find-nearest-stop-group';
 import { mapMessages } from '../i18n';
 import { useLocatableFocus } from '../use-locatable-focus';
+import { useStopRoutes } from '../use-stop-routes';
 import { LocateButton } from './locate-button';
 import { MapHeader } from './map-header';
 import { MapLayout } from './map-layout';
@@ -32,11 +31,7 @@ function StopSummary({
   readonly stopGroup: StopGroup;
 }): ReactNode {
   const language = useLanguage();
-  const stopRoutes = listStopRoutes(
-    useCatalog(),
-    stopGroup,
-    useServiceTimeMs()
-  );
+  const stopRoutes = useStopRoutes(stopGroup);
   const numbers = [...new Set(stopRoutes.map(({ route }) => route.number))];
   const hiddenCount = numbers.length - MAX_ROUTE_NUMBER_COUNT;
   return (

@@ -4,6 +4,7 @@ import type { Colors } from '@/core/theme/colors';
 import { MAX_ZOOM } from '../../domain/map-camera';
 import type { MapOverlay } from '../map-renderer';
 import { createCollection, createPointFeature } from './features';
+import { MAP_IMAGE_SIZE } from './map-images';
 
 const POSITION_COLOR = '#0A84FF';
 
@@ -113,22 +114,18 @@ export function createPositionOverlay(
   return createHaloOverlay('position', position, POSITION_COLOR);
 }
 
-export function createBusOverlay(
-  buses: readonly Coordinates[],
-  colors: Colors
-): MapOverlay {
+export function createBusOverlay(buses: readonly Coordinates[]): MapOverlay {
   return {
     id: 'buses',
     data: createCollection(buses.map((bus) => createPointFeature(bus))),
     layers: [
       {
         id: 'buses',
-        type: 'circle',
-        paint: {
-          'circle-color': colors.text,
-          'circle-radius': 8,
-          'circle-stroke-color': colors.card,
-          'circle-stroke-width': 2,
+        type: 'symbol',
+        layout: {
+          'icon-image': 'bus',
+          'icon-size': MAP_IMAGE_SIZE,
+          'icon-allow-overlap': true,
         },
       },
     ],

@@ -1,0 +1,1 @@
+export { PickPointScreen as default } from '@/features/map/presentation/screens/pick-point-screen';

@@ -1,0 +1,20 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Replaces the action of Android's back button while `onBack` is given. */
+export function useAndroidBack(onBack: (() => void) | undefined): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onBack();
+          return true;
+        }
+      );
+      return () => subscription.remove();
+    }, [onBack])
+  );
+}
