@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { Glyph } from '@/core/components/icon';
 import type { Language } from '@/core/i18n/language';
+import type { ColorPair, Colors } from '@/core/theme/colors';
 import { MINUTE_MS } from '@/core/time/durations';
 
 import { hasPromptFired } from '../domain/ride-session';
@@ -22,10 +23,22 @@ const TRANSFER_ALERT_MS = MINUTE_MS;
 
 /** The on-screen form of a prompt. It follows the ride, so it stays true. */
 export interface RideAlert {
-  readonly tone: 'neutral' | 'warning' | 'danger';
+  readonly tone: 'neutral' | 'success' | 'warning' | 'danger';
   readonly glyph: Glyph;
   readonly title: string;
   readonly message?: string;
+}
+
+export function getAlertColors(
+  colors: Colors,
+  tone: RideAlert['tone']
+): ColorPair {
+  return {
+    neutral: { fill: colors.accentTint, text: colors.accent },
+    success: colors.ample,
+    warning: colors.tight,
+    danger: { fill: colors.dangerTint, text: colors.danger },
+  }[tone];
 }
 
 function formatApproach(t: Wording, { session, status }: Ride): string {
@@ -91,7 +104,7 @@ export function getRideAlert(ride: Ride, language: Language): RideAlert | null {
       };
     case 'arrived':
       return {
-        tone: 'neutral',
+        tone: 'success',
         glyph: CircleCheck,
         title: arrived,
         message: stop,

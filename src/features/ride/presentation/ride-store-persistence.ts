@@ -1,6 +1,5 @@
 import type { Result } from 'neverthrow';
 
-import type { NoticeStore } from '@/core/notices/notice-store';
 import type {
   OpenStoredValue,
   StorageError,
@@ -9,23 +8,22 @@ import { SECOND_MS } from '@/core/time/durations';
 
 import type { RideSession } from '../domain/models';
 import { rideSessionSchema } from '../domain/ride-session-schema';
-import { RIDE_NOT_SAVED_NOTICE } from './ride-notices';
 
 /** The session changes on every event, and an older copy resumes correctly. */
 const PROGRESS_WRITE_INTERVAL_MS = 15 * SECOND_MS;
 
 export interface RidePersistence {
   readonly read: () => Promise<RideSession | undefined>;
-  /** Reports the first failure of each ride to the rider. */
   readonly write: (session: RideSession) => Promise<void>;
   /** Writes unless the last write differs only by a few seconds of progress. */
   readonly writeIfDue: (session: RideSession) => Promise<void>;
   readonly remove: () => Promise<Result<void, StorageError>>;
 }
 
+/** @param onWriteFailed - Called for the first failure of each ride. */
 export function createRidePersistence(
   openStoredValue: OpenStoredValue,
-  noticeStore: NoticeStore
+  onWriteFailed: () => void
 ): RidePersistence {
   const storedSession = openStoredValue<RideSession>({
     key: 'ride-session',
@@ -40,7 +38,7 @@ export function createRidePersistence(
     const result = await storedSession.write(session);
     if (result.isOk() || reportedSessionId === session.id) return;
     reportedSessionId = session.id;
-    noticeStore.getState().showNotice(RIDE_NOT_SAVED_NOTICE);
+    onWriteFailed();
   }
 
   return {

@@ -86,14 +86,16 @@ export function createRideStore(options: RideStoreOptions): RideStore {
   const { catalogStore, clockStore, deviceStore, settingsStore } = options;
   const { notifier, rideHistoryStore, speechSynthesizer } = options;
   const getNowMs = (): number => clockStore.getState().getNowMs();
+  const getMessages = () => rideMessages[settingsStore.getState().language];
   const getSession = (): RideSession | undefined =>
     store.getState().ride?.session;
   let tickInterval: ReturnType<typeof setInterval> | undefined;
   let lastCorrectionAtMs = -Infinity;
 
-  const persistence = createRidePersistence(
-    options.openStoredValue,
+  const persistence = createRidePersistence(options.openStoredValue, () =>
     options.noticeStore
+      .getState()
+      .showNotice({ tone: 'error', text: getMessages().notSaved })
   );
   const announcer = createAnnouncer(options, setSpeechResult);
   const locationController = createLocationController(options, {
@@ -170,7 +172,7 @@ export function createRideStore(options: RideStoreOptions): RideStore {
       locationController.synchronize(),
     ]);
     // Last, because Android starts no updates while this dialog is open.
-    const { channelName } = rideMessages[settingsStore.getState().language];
+    const { channelName } = getMessages();
     void checkVoice();
     store.setState({
       canNotify: await notifier.requestPermission(channelName),

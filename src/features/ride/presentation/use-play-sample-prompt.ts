@@ -1,12 +1,14 @@
 import { useCore } from '@/core/core-context';
+import { useMessages } from '@/core/i18n/use-messages';
 import { useSettingsStore } from '@/features/settings/presentation/settings-context';
 
+import { rideMessages } from './i18n';
 import { formatSampleSpeech } from './prompts/prompt-text';
 import { useRideContext } from './ride-context';
-import { SPEECH_ERROR_NOTICES } from './ride-notices';
 
 /** Returns the action that plays the first prompt with the current settings. */
 export function usePlaySamplePrompt(): () => void {
+  const t = useMessages(rideMessages);
   const { haptics, noticeStore } = useCore();
   const { speechSynthesizer } = useRideContext();
   const { promptStopsBefore, speechLang } = useSettingsStore(
@@ -19,7 +21,9 @@ export function usePlaySamplePrompt(): () => void {
     const text = formatSampleSpeech(promptStopsBefore, speechLang);
     const result = await speechSynthesizer.speak(text, speechLang);
     if (result.isErr()) {
-      noticeStore.getState().showNotice(SPEECH_ERROR_NOTICES[result.error]);
+      noticeStore
+        .getState()
+        .showNotice({ tone: 'error', text: t.speechErrors[result.error] });
     }
   }
 

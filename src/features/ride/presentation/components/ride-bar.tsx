@@ -17,7 +17,7 @@ import { spacing } from '@/core/theme/tokens';
 
 import { rideMessages } from '../i18n';
 import { WRITTEN_PHRASEBOOKS } from '../prompts/phrasebooks';
-import { getRideAlert, type RideAlert } from '../ride-alert';
+import { getAlertColors, getRideAlert, type RideAlert } from '../ride-alert';
 import { useRideStore } from '../ride-context';
 import type { Ride } from '../ride-store';
 
@@ -56,11 +56,7 @@ export function RideBar(): ReactNode {
   );
   if (!content) return null;
 
-  const { fill, text } = {
-    neutral: { fill: colors.accentTint, text: colors.accent },
-    warning: colors.tight,
-    danger: { fill: colors.dangerTint, text: colors.danger },
-  }[content.tone];
+  const { fill, text } = getAlertColors(colors, content.tone);
   return (
     <View style={{ paddingTop: top, backgroundColor: fill }}>
       <Touchable

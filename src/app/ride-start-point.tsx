@@ -1,0 +1,1 @@
+export { StartPointScreen as default } from '@/features/ride/presentation/screens/start-point-screen';

@@ -1,0 +1,1 @@
+export { ActiveRideScreen as default } from '@/features/ride/presentation/screens/active-ride-screen';
