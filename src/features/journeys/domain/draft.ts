@@ -48,7 +48,7 @@ export interface DraftGap {
   readonly to: PickedStop | null;
 }
 
-export type DraftError = LegError | 'tooManyLegs' | 'noBoardStop';
+export type DraftError = LegError | 'tooManyLegs' | 'noBoardStop' | 'lastStop';
 
 export function createDraft({
   id,
@@ -233,7 +233,7 @@ export function boardAtVisit(
   catalog: Catalog,
   draft: JourneyDraft,
   { routeId, stopId, stopIndex }: StopVisit
-): Result<JourneyDraft, DraftError | 'lastStop'> {
+): Result<JourneyDraft, DraftError> {
   if (draft.legs.length >= MAX_LEG_COUNT) return err('tooManyLegs');
   const stopIds = catalog.getRoute(routeId)?.stopIds ?? [];
   const stop = catalog.getStop(stopId);

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@/core/time/durations';
-import { getUpcomingEtas } from '@/features/arrivals/domain/countdown';
 import type { Arrivals, Eta } from '@/features/arrivals/domain/models';
 import type { Catalog } from '@/features/catalog/domain/catalog';
 
@@ -35,7 +34,8 @@ export interface JourneyEstimateOptions {
   readonly legs: readonly JourneyLeg[];
   /** The arrivals at each leg's board stop. */
   readonly legArrivals: readonly Arrivals[];
-  readonly nowMs: number;
+  /** The next bus of the first leg, if it has one. */
+  readonly firstEta: Eta | undefined;
 }
 
 function createTimedLeg(
@@ -59,12 +59,12 @@ function explainMissingBus({ status }: Arrivals): UntimedLeg {
   return { kind: status === 'loaded' ? 'noBus' : 'unavailable' };
 }
 
-/** Returns one estimate for each leg, starting with the next bus. */
+/** Returns one estimate for each leg. */
 export function estimateJourney({
   catalog,
   legs,
   legArrivals,
-  nowMs,
+  firstEta,
 }: JourneyEstimateOptions): LegEstimate[] {
   const estimates: LegEstimate[] = [];
 
@@ -74,8 +74,9 @@ export function estimateJourney({
 
     const transfer = getTransferBefore(legs, legIndex);
     if (transfer === null) {
-      const [eta] = getUpcomingEtas(arrivals.etas, nowMs);
-      return eta ? createTimedLeg(leg, eta, null) : explainMissingBus(arrivals);
+      return firstEta
+        ? createTimedLeg(leg, firstEta, null)
+        : explainMissingBus(arrivals);
     }
 
     const previous = estimates[legIndex - 1];

@@ -3,7 +3,7 @@ import type { Catalog } from '@/features/catalog/domain/catalog';
 import type { MapLine, MapWalk } from '@/features/map/domain/map-scene';
 import { createRouteLine } from '@/features/map/domain/route-line';
 
-import { getAlightStop, getBoardStop, isLegInCatalog } from './journey-leg';
+import { isLegInCatalog } from './journey-leg';
 import type { JourneyLeg } from './models';
 
 export interface JourneyScene {
@@ -21,7 +21,10 @@ function createLegLine(catalog: Catalog, leg: JourneyLeg): MapLine {
         legIndex: leg.index,
       })
     : undefined;
-  const stops = [getBoardStop(leg), getAlightStop(leg)];
+  const stops = [
+    { ...leg.boardStop, stopIndex: leg.boardStopIndex },
+    { ...leg.alightStop, stopIndex: leg.alightStopIndex },
+  ];
   return (
     routeLine ?? { coords: stops.map(toLngLat), stops, legIndex: leg.index }
   );

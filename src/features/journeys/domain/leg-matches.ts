@@ -1,9 +1,9 @@
-import { getDistanceMeters } from '@/core/geo/coordinates';
+import { type Coordinates, getDistanceMeters } from '@/core/geo/coordinates';
 import type { Catalog } from '@/features/catalog/domain/catalog';
 import type { Route } from '@/features/catalog/domain/models';
 
 import { createJourneyLeg } from './journey-leg';
-import type { JourneyLeg, PickedStop } from './models';
+import type { JourneyLeg } from './models';
 
 /** A replacement can take this much longer; beyond it, the bus loops first. */
 const MAX_RIDE_FACTOR = 2;
@@ -15,10 +15,13 @@ export interface LegMatch {
   readonly offsetMeters: number;
 }
 
+/** A stop with this id matches however far it has moved. */
+type LegEnd = Coordinates & { readonly id?: string };
+
 interface LegMatchOptions {
   readonly routes: readonly Route[];
-  readonly from: PickedStop;
-  readonly to: PickedStop;
+  readonly from: LegEnd;
+  readonly to: LegEnd;
   readonly radiusMeters: number;
 }
 
@@ -27,7 +30,7 @@ export function findLegMatches(
   catalog: Catalog,
   { routes, from, to, radiusMeters }: LegMatchOptions
 ): LegMatch[] {
-  const findCalls = (route: Route, target: PickedStop) =>
+  const findCalls = (route: Route, target: LegEnd) =>
     route.stopIds.flatMap((stopId, stopIndex) => {
       const stop = catalog.getStop(stopId);
       if (!stop) return [];

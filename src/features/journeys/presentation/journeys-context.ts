@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { createRequiredContext } from '@/core/react/create-required-context';
 
+import type { Journey } from '../domain/models';
 import type { DraftState, DraftStore } from './draft-store';
 import type { JourneysState, JourneysStore } from './journeys-store';
 import type { RideHistoryState, RideHistoryStore } from './ride-history-store';
@@ -26,4 +27,10 @@ export function useRideHistoryStore<T>(
   selector: (state: RideHistoryState) => T
 ): T {
   return useStore(useJourneysContext().rideHistoryStore, selector);
+}
+
+export function useJourney(journeyId: string): Journey | undefined {
+  return useJourneysStore(({ journeys }) =>
+    journeys.find(({ id }) => id === journeyId)
+  );
 }

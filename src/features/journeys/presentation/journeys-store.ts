@@ -32,10 +32,13 @@ export interface JourneysState {
   readonly load: () => Promise<void>;
   /** Rematches when the catalog changes. Returns the stop function. */
   readonly start: () => () => void;
-  /** Saving an id again replaces that journey. The caller reports an error. */
+  /**
+   * Resolves to the name as saved. Saving an id again replaces that journey.
+   * The caller reports an error.
+   */
   readonly saveJourney: (
     input: JourneyInput
-  ) => Promise<Result<void, SaveError>>;
+  ) => Promise<Result<string, SaveError>>;
   /** Shows a notice if the write fails. */
   readonly deleteJourney: (
     journeyId: string
@@ -136,12 +139,14 @@ export function createJourneysStore({
       },
 
       saveJourney: (input) =>
-        runInOrder(async (): Promise<Result<void, SaveError>> => {
+        runInOrder(async (): Promise<Result<string, SaveError>> => {
           const nowMs = clockStore.getState().getNowMs();
           const journeys = upsertJourney(get().journeys, input, nowMs);
           if (journeys.isErr()) return err(journeys.error);
           const result = await writeJourneys(journeys.value);
-          return result.isOk() ? ok() : err('writeFailed');
+          if (result.isErr()) return err('writeFailed');
+          const savedJourney = journeys.value.find(({ id }) => id === input.id);
+          return ok(savedJourney?.name ?? input.name);
         }),
 
       deleteJourney: (journeyId) =>

@@ -8,7 +8,7 @@ import { radius, spacing } from '@/core/theme/tokens';
 
 import type { JourneyLeg } from '../../domain/models';
 
-interface LegBadgeProps {
+export interface LegBadgeProps {
   readonly leg: Pick<JourneyLeg, 'index' | 'routeNumber'>;
 }
 

@@ -1,0 +1,36 @@
+import { commonMessages } from '@/core/i18n/common-messages';
+import type { Language } from '@/core/i18n/language';
+
+import type { LegEstimate } from '../domain/journey-estimate';
+import type { JourneyLeg } from '../domain/models';
+import { isSameStop } from '../domain/transfer';
+import { journeyMessages } from './i18n';
+
+/** Returns "Same stop", or a label such as "Walk 140 m". */
+export function describeWalk(walkMeters: number, language: Language): string {
+  const t = journeyMessages[language];
+  return isSameStop(walkMeters)
+    ? t.sameStop
+    : t.walk(commonMessages[language].distance(walkMeters));
+}
+
+export function describeBrokenLeg(leg: JourneyLeg, language: Language): string {
+  return journeyMessages[language].brokenLeg(
+    leg.routeNumber,
+    leg.boardStop.name[language],
+    leg.alightStop.name[language]
+  );
+}
+
+/** Returns why a leg after a transfer has no time, or null if it needs no note. */
+export function describeMissingConnection(
+  leg: JourneyLeg,
+  estimate: LegEstimate | undefined,
+  language: Language
+): string | null {
+  const t = journeyMessages[language];
+  if (estimate?.kind === 'noBus') return t.noConnection;
+  return estimate?.kind === 'unavailable'
+    ? t.timesUnavailable(leg.routeNumber)
+    : null;
+}
