@@ -1,6 +1,6 @@
 import { encode } from '@googlemaps/polyline-codec';
 
-import type { FeedNetwork } from '../domain/models';
+import type { FeedId, FeedNetwork } from '../domain/models';
 import { mergeServiceHours } from '../domain/schedule';
 import { PACKED_FEED_VERSION, type PackedFeed, packFeed } from './packed-feed';
 import type { NetworkFacts, RouteDetailsSource } from './route-details';
@@ -18,11 +18,15 @@ export type PackedFares = readonly [
   fares: readonly (number | null)[],
 ];
 
+export type FeedSummary = Pick<PackedFeed, 'feedId' | 'fetchedAt'>;
+
+type FeedFiles = Partial<Record<`feed-${FeedId}.json`, PackedFeed>>;
+
 /** The content of each file of a bundled catalog. */
-export interface CatalogFiles {
+export interface CatalogFiles extends Readonly<FeedFiles> {
   readonly 'catalog.json': NetworkFacts & {
     readonly version: number;
-    readonly feeds: readonly PackedFeed[];
+    readonly feeds: readonly FeedSummary[];
   };
   readonly 'service-hours.json': DetailFile<string>;
   readonly 'timetables.json': DetailFile<string>;
@@ -51,10 +55,15 @@ export function createCatalogFiles(
   networks: readonly FeedNetwork[],
   details: Partial<RouteDetailsSource> = {}
 ): CatalogFiles {
+  const feedFiles: FeedFiles = {};
+  for (const network of networks) {
+    feedFiles[`feed-${network.feedId}.json`] = packFeed(network);
+  }
   return {
+    ...feedFiles,
     'catalog.json': {
       version: PACKED_FEED_VERSION,
-      feeds: networks.map(packFeed),
+      feeds: networks.map(({ feedId, fetchedAt }) => ({ feedId, fetchedAt })),
       jointRouteIds: details.jointRouteIds ?? [],
       lwbNumbers: details.lwbNumbers ?? [],
       holidays: details.holidays ?? [],

@@ -122,9 +122,10 @@ function createRouteQueries(
 export function createCatalog({ feeds, details }: BundledCatalog): Catalog {
   const lwbNumbers = new Set(details.lwbNumbers);
   const holidays = new Set(details.holidays);
+  // The copy resolves the getters of a bundled feed once, not on each lookup.
   const sortedFeeds = FEED_IDS.flatMap(
     (feedId) => feeds.find((feed) => feed.feedId === feedId) ?? []
-  );
+  ).map((feed) => ({ ...feed }));
   const feedIndexes = sortedFeeds.map((feed) =>
     createFeedIndex(feed, lwbNumbers)
   );

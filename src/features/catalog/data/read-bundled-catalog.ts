@@ -4,8 +4,13 @@ import type { LngLat } from '@/core/geo/coordinates';
 
 import type { FareStop } from '../domain/fares';
 import { memoize } from '../domain/memoize';
-import type { CatalogFiles, DetailFile, PackedFares } from './catalog-files';
-import { PACKED_FEED_VERSION } from './packed-feed';
+import type {
+  CatalogFiles,
+  DetailFile,
+  FeedSummary,
+  PackedFares,
+} from './catalog-files';
+import { PACKED_FEED_VERSION, type PackedFeed } from './packed-feed';
 import type { BundledCatalog } from './route-details';
 import { decodeTimetable } from './timetable-codec';
 
@@ -19,6 +24,31 @@ function decodeFareStops([encodedPositions, fares]: PackedFares): FareStop[] {
 
 function decodeShape(encodedShape: string): LngLat[] {
   return decode(encodedShape).map(([lat, lng]) => [lng, lat]);
+}
+
+/**
+ * Loads the feed's file when its content is first read. After the first daily
+ * refresh a cached feed replaces it, and the file is never parsed.
+ */
+function createLazyFeed(
+  { feedId, fetchedAt }: FeedSummary,
+  loadFile: (fileName: keyof CatalogFiles) => unknown
+): PackedFeed {
+  const getFeed = memoize(() => loadFile(`feed-${feedId}.json`) as PackedFeed);
+  return {
+    version: PACKED_FEED_VERSION,
+    feedId,
+    fetchedAt,
+    get stops() {
+      return getFeed().stops;
+    },
+    get routes() {
+      return getFeed().routes;
+    },
+    get timetablesByRouteId() {
+      return getFeed().timetablesByRouteId;
+    },
+  };
 }
 
 /** Creates a reader that loads its file on the first call. */
@@ -41,7 +71,7 @@ function createDetailReader<Value, Detail>(
 }
 
 /**
- * Reads the stops and routes now, and each detail file on first use. The build
+ * Reads the small `catalog.json` now, and every other file on first use. The build
  * has validated the files, so only their version is checked: missing files, or
  * files of another version, give an empty catalog.
  *
@@ -60,7 +90,7 @@ export function readBundledCatalog(
     index && (loadFile(fileName) as CatalogFiles[Name] | undefined);
 
   return {
-    feeds: index?.feeds ?? [],
+    feeds: index?.feeds.map((feed) => createLazyFeed(feed, loadFile)) ?? [],
     details: {
       jointRouteIds: index?.jointRouteIds ?? [],
       lwbNumbers: index?.lwbNumbers ?? [],

@@ -55,6 +55,7 @@ export function findOppositeGroup(
   return sameNumberGroups.find(
     (other) =>
       other !== group &&
+      !other.primaryRoute.isCircular &&
       other.primaryRoute.region === group.primaryRoute.region &&
       other.operatorIds.some((id) => group.operatorIds.includes(id))
   );
