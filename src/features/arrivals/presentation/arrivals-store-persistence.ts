@@ -10,7 +10,7 @@ import type { EtaCache } from '../domain/eta-cache';
 import { savedVisitsSchema } from '../domain/saved-etas';
 
 /** A few screens of rows. Validating them delays the first screen. */
-export const MAX_SAVED_VISIT_COUNT = 50;
+export const MAX_SAVED_VISIT_COUNT = 30;
 
 const WRITE_DELAY_MS = 10 * SECOND_MS;
 

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { MINUTE_MS } from '@/core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@/core/time/durations';
 
 import type { Arrivals, ArrivalTarget } from '../domain/models';
 import { getVisitKey } from '../domain/request-plan';
@@ -9,25 +9,55 @@ import type { ArrivalsState } from './arrivals-store';
 /** Renews `fetchedAt` before the next poll could find a current row stale. */
 const MAX_FETCH_TIME_LAG_MS = 2 * MINUTE_MS;
 
-function serializeWithoutFetchTimes(arrivals: Arrivals): string {
-  return JSON.stringify({
-    ...arrivals,
-    etas: arrivals.etas.map((eta) => ({ ...eta, fetchedAt: null })),
-    fetchedAt: null,
-  });
+/** A row's status also depends on the time, so a snapshot expires. */
+const MAX_SNAPSHOT_AGE_MS = SECOND_MS;
+
+interface Snapshot {
+  readonly arrivals: Arrivals;
+  /** `arrivals` as JSON, without the fetch times. */
+  readonly content: string;
+  readonly fetchedAtMs: number;
+  readonly createdAtMs: number;
 }
 
-function isSameDisplay(previous: Arrivals, next: Arrivals): boolean {
-  const lagMs = Math.abs(
-    Date.parse(next.fetchedAt ?? '') - Date.parse(previous.fetchedAt ?? '')
-  );
+/** Shared by the hooks, because the rows of a route read the same stops. */
+const snapshotsByState = new WeakMap<ArrivalsState, Map<string, Snapshot>>();
+
+function createSnapshot(arrivals: Arrivals): Snapshot {
+  const etas = arrivals.etas.map((eta) => ({ ...eta, fetchedAt: null }));
+  return {
+    arrivals,
+    content: JSON.stringify({ ...arrivals, etas, fetchedAt: null }),
+    fetchedAtMs: arrivals.fetchedAt ? Date.parse(arrivals.fetchedAt) : 0,
+    createdAtMs: Date.now(),
+  };
+}
+
+function getSnapshot(
+  state: ArrivalsState,
+  target: ArrivalTarget,
+  targetKey: string
+): Snapshot {
+  const snapshots = snapshotsByState.get(state) ?? new Map<string, Snapshot>();
+  const cached = snapshots.get(targetKey);
+  if (
+    cached &&
+    Math.abs(Date.now() - cached.createdAtMs) < MAX_SNAPSHOT_AGE_MS
+  ) {
+    return cached;
+  }
+  const snapshot = createSnapshot(state.getArrivals(target));
+  snapshotsByState.set(state, snapshots.set(targetKey, snapshot));
+  return snapshot;
+}
+
+function isSameDisplay(previous: Snapshot, next: Snapshot): boolean {
+  const lagMs = Math.abs(next.fetchedAtMs - previous.fetchedAtMs);
   const isFetchTimeCurrent =
-    previous.fetchedAt === next.fetchedAt ||
-    (next.status === 'loaded' && lagMs < MAX_FETCH_TIME_LAG_MS);
-  return (
-    isFetchTimeCurrent &&
-    serializeWithoutFetchTimes(previous) === serializeWithoutFetchTimes(next)
-  );
+    next.arrivals.status === 'loaded'
+      ? lagMs < MAX_FETCH_TIME_LAG_MS
+      : lagMs === 0;
+  return isFetchTimeCurrent && previous.content === next.content;
 }
 
 /**
@@ -39,18 +69,20 @@ export function createArrivalsSelector(): (
   targets: readonly ArrivalTarget[]
 ) => readonly Arrivals[] {
   let previousList: readonly Arrivals[] = [];
-  let previousByKey = new Map<string, Arrivals>();
+  let previousByKey = new Map<string, Snapshot>();
 
-  return ({ getArrivals }, targets) => {
-    const entries = targets.map((target): [string, Arrivals] => {
-      const key = `${getVisitKey(target)}/${target.alightStopIndex}`;
-      const previous = previousByKey.get(key);
-      const next = getArrivals(target);
-      return [key, previous && isSameDisplay(previous, next) ? previous : next];
+  return (state, targets) => {
+    const selectedByKey = new Map<string, Snapshot>();
+    const list = targets.map((target) => {
+      const targetKey = `${getVisitKey(target)}/${target.alightStopIndex}`;
+      const previous = previousByKey.get(targetKey);
+      const next = getSnapshot(state, target, targetKey);
+      const selected =
+        previous && isSameDisplay(previous, next) ? previous : next;
+      selectedByKey.set(targetKey, selected);
+      return selected.arrivals;
     });
-    previousByKey = new Map(entries);
-    // Equal targets take one object, so that the next call returns it for each.
-    const list = entries.map(([key, next]) => previousByKey.get(key) ?? next);
+    previousByKey = selectedByKey;
     if (!shallow(list, previousList)) previousList = list;
     return previousList;
   };
