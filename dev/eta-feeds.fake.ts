@@ -2,6 +2,7 @@ import { err, ok } from 'neverthrow';
 
 import { type HttpError, REQUEST_TIMEOUT_MS } from '@/core/http/http-client';
 import type { EtaFeed, EtaFeeds } from '@/features/arrivals/domain/eta-feed';
+import { waitForTimeout } from '@/features/catalog/data/feeds/wait-for-timeout';
 import { FEED_IDS, type FeedId } from '@/features/catalog/domain/models';
 
 import { createEtaFixtures, type EtaFixtures } from './eta-fixtures.fake';
@@ -54,9 +55,7 @@ export function createFakeEtaFeeds(
             predictVisit(catalog, visit, receivedAtMs),
         });
       }
-      if (mode === 'slow') {
-        await new Promise((resolve) => setTimeout(resolve, REQUEST_TIMEOUT_MS));
-      }
+      if (mode === 'slow') await waitForTimeout(REQUEST_TIMEOUT_MS);
       return err({
         kind: ERROR_KINDS[mode],
         message: `${key}: the feed mode is ${mode}`,

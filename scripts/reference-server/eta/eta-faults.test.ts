@@ -1,5 +1,3 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
-
 import fc from 'fast-check';
 
 import { createAxiosHttpClient } from '@/core/http/axios-http-client';
@@ -19,8 +17,9 @@ import {
   arrivalsCatalog,
   getTarget,
 } from '../../../tests/support/arrivals-network';
-import { startArrivalsStore } from '../../../tests/support/start-arrivals-store';
 import { freezeDate } from '../../../tests/support/freeze-date';
+import { startArrivalsStore } from '../../../tests/support/start-arrivals-store';
+import { waitUntil } from '../../../tests/support/wait-until';
 import type { Fault } from '../fault';
 import { startLoopbackServer } from '../loopback-server';
 import { createEtaRoutes } from './create-eta-routes';
@@ -104,10 +103,6 @@ async function startSystem() {
 
 function advanceSeconds(seconds: number): void {
   jest.setSystemTime(Date.now() + seconds * 1_000);
-}
-
-async function waitUntil(isSatisfied: () => boolean): Promise<void> {
-  while (!isSatisfied()) await waitForTimeout(5);
 }
 
 beforeEach(() => freezeDate(START_MS));
