@@ -24,6 +24,7 @@ async function main(): Promise<void> {
     transportDepartmentEndpoints: TRANSPORT_DEPARTMENT_ENDPOINTS,
     responseCache: createDiskResponseCache(CACHE_DIRECTORY),
     outputDirectory: GENERATED_DIRECTORY,
+    nowMs: Date.now(),
     log: console.log,
   });
   rmSync(CACHE_DIRECTORY, { recursive: true });
@@ -31,6 +32,8 @@ async function main(): Promise<void> {
 
 main().catch((error: unknown) => {
   console.error(getErrorMessage(error));
-  console.error('Run the command again to resume from the cached replies.');
+  console.error(
+    `Run again to resume, or delete ${CACHE_DIRECTORY} to restart.`
+  );
   process.exitCode = 1;
 });

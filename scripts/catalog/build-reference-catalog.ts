@@ -25,6 +25,7 @@ export async function buildReferenceCatalog(
       server.getBaseUrl('transportDepartment')
     ),
     minibusRequestIntervalMs: 0,
+    nowMs: Date.now(),
     responseCache: new Map(),
   }).finally(server.close);
 }

@@ -17,12 +17,14 @@ const PROGRESS_INTERVAL_MS = 5 * SECOND_MS;
 
 export interface FetchSnapshotsOptions extends CatalogFeedsOptions {
   readonly responseCache: ResponseCache;
+  readonly nowMs: number;
   readonly log: (line: string) => void;
 }
 
 /** Fetches every feed from nothing. Rejects if any of them is incomplete. */
 export async function fetchSnapshots({
   responseCache,
+  nowMs,
   log,
   ...feedsOptions
 }: FetchSnapshotsOptions): Promise<FeedSnapshot[]> {
@@ -40,7 +42,7 @@ export async function fetchSnapshots({
     log(`${requestCount} of about 9,900 requests sent; fetching ${pending}`);
   }, PROGRESS_INTERVAL_MS);
 
-  const request = { nowMs: Date.now(), savedRouteIds: [], responseCache };
+  const request = { nowMs, savedRouteIds: [], responseCache };
   const results = await Promise.all(
     feeds.map(async ({ feedId, fetchSnapshot }) => {
       const result = await fetchSnapshot(request);

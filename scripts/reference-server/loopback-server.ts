@@ -48,7 +48,8 @@ export interface LoopbackServerOptions {
   readonly getNowMs?: () => number;
 }
 
-function createReply(
+/** Returns the reply of the first route that matches, else status 404. */
+export function createReply(
   routes: readonly ServerRoute[],
   { service, method, path, query, body, timeMs }: LoggedRequest
 ): RouteReply {

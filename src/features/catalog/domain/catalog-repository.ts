@@ -18,6 +18,8 @@ export interface RefreshOptions {
   readonly nowMs: number;
   /** The routes of saved journeys, which are refreshed before any other. */
   readonly savedRouteIds: readonly string[];
+  /** Awaited before each request, so that the caller can pause a refresh. */
+  readonly waitBeforeRequest?: () => Promise<void>;
 }
 
 /** Holds the newer of the bundled and the cached data of each feed. */
@@ -26,7 +28,7 @@ export interface CatalogRepository {
   readonly getCatalog: () => Catalog;
   /** Reads the cache. Unreadable data gives way to the bundled data. */
   readonly load: () => Promise<void>;
-  /** Returns the feeds that can be refreshed and lack today's data. */
+  /** Returns the feeds that can be refreshed and lack today's stored data. */
   readonly getDueFeedIds: (nowMs: number) => readonly FeedId[];
   /** Replaces one feed's data atomically. */
   readonly refreshFeed: (

@@ -54,6 +54,17 @@ function isRetryDue(failure: FeedFailure | undefined, nowMs: number): boolean {
   return Math.abs(nowMs - failure.failedAtMs) >= delayMs;
 }
 
+async function waitUntilForeground(deviceStore: DeviceStore): Promise<void> {
+  if (deviceStore.getState().isForeground) return;
+  return new Promise((resolve) => {
+    const unsubscribe = deviceStore.subscribe(({ isForeground }) => {
+      if (!isForeground) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 function deriveState(
   catalog: Catalog
 ): Pick<CatalogState, 'catalog' | 'missingFeedIds'> {
@@ -72,7 +83,6 @@ export function createCatalogStore({
 }: CatalogStoreOptions): CatalogStore {
   const failures = new Map<FeedId, FeedFailure>();
   let savedRouteIds: readonly string[] = [];
-  let pendingRefresh: Promise<void> | undefined;
 
   const getNowMs = (): number => clockStore.getState().getNowMs();
 
@@ -86,6 +96,7 @@ export function createCatalogStore({
       const result = await catalogRepository.refreshFeed(feedId, {
         nowMs: getNowMs(),
         savedRouteIds,
+        waitBeforeRequest: () => waitUntilForeground(deviceStore),
       });
       if (result.isOk()) {
         failures.delete(feedId);
@@ -97,13 +108,13 @@ export function createCatalogStore({
     }
 
     async function refreshFeeds(feedIds: readonly FeedId[]): Promise<void> {
-      if (pendingRefresh || feedIds.length === 0) return pendingRefresh;
-      pendingRefresh = Promise.all(feedIds.map(refreshFeed)).then(() => {
-        pendingRefresh = undefined;
-        set({ refreshStatus: failures.size > 0 ? 'failed' : 'idle' });
-      });
+      if (get().refreshStatus === 'refreshing' || feedIds.length === 0) return;
       set({ refreshStatus: 'refreshing' });
-      return pendingRefresh;
+      try {
+        await Promise.all(feedIds.map(refreshFeed));
+      } finally {
+        set({ refreshStatus: failures.size > 0 ? 'failed' : 'idle' });
+      }
     }
 
     function refreshDueFeeds(): void {

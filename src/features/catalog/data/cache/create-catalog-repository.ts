@@ -59,6 +59,7 @@ export function createCatalogRepository({
   );
   /** The feeds that are newer than the bundled ones. `clear` replaces it. */
   let entries = new Map<FeedId, CacheEntry>();
+  const unsavedEntries = new WeakSet<CacheEntry>();
   let catalog: Catalog | undefined;
 
   function getPackedFeed(feedId: FeedId): PackedFeed | undefined {
@@ -100,6 +101,18 @@ export function createCatalogRepository({
     }
   }
 
+  async function saveEntry(entry: CacheEntry): Promise<RefreshResult> {
+    return (await cache.write(entry))
+      .andTee(() => unsavedEntries.delete(entry))
+      .orTee(() => unsavedEntries.add(entry))
+      .mapErr(({ message }) => ({ kind: 'writeFailed', message }));
+  }
+
+  function getUnsavedEntry(feedId: FeedId): CacheEntry | undefined {
+    const entry = entries.get(feedId);
+    return entry && unsavedEntries.has(entry) ? entry : undefined;
+  }
+
   /** Replaces a feed with the result of `fetchSnapshot`, if that is complete. */
   async function replaceFeed(
     feedId: FeedId,
@@ -132,23 +145,23 @@ export function createCatalogRepository({
     const entry = { feed: isUnchanged ? previousFeed : feed, revisions };
     entries.set(feedId, entry);
     if (!isUnchanged) catalog = undefined;
-    return (await cache.write(entry)).mapErr(({ message }) => ({
-      kind: 'writeFailed',
-      message,
-    }));
+    return saveEntry(entry);
   }
 
   async function refreshFeed(
     feedId: FeedId,
-    { nowMs, savedRouteIds }: RefreshOptions
+    options: RefreshOptions
   ): Promise<RefreshResult> {
     const feed = catalogFeeds.find((item) => item.feedId === feedId);
-    if (feed === undefined) return ok();
+    if (feed === undefined || !isFeedStale(feed, options.nowMs)) {
+      const unsavedEntry = getUnsavedEntry(feedId);
+      return unsavedEntry ? saveEntry(unsavedEntry) : ok();
+    }
     return replaceFeed(feedId, (previous) =>
       feed.fetchSnapshot({
+        ...options,
         previous,
-        nowMs,
-        savedRouteIds: savedRouteIds
+        savedRouteIds: options.savedRouteIds
           .flatMap(getGroupRoutes)
           .map(({ id }) => id),
         responseCache: getResponseCache(feedId),
@@ -174,7 +187,10 @@ export function createCatalogRepository({
     );
   }
 
-  function isFeedDue({ feedId, isBulk }: CatalogFeed, nowMs: number): boolean {
+  function isFeedStale(
+    { feedId, isBulk }: CatalogFeed,
+    nowMs: number
+  ): boolean {
     const fetchedAt = getPackedFeed(feedId)?.fetchedAt;
     if (fetchedAt === undefined) return isBulk;
     return getFeedDate(Date.parse(fetchedAt)) !== getFeedDate(nowMs);
@@ -187,7 +203,9 @@ export function createCatalogRepository({
     },
     getDueFeedIds: (nowMs) =>
       catalogFeeds
-        .filter((feed) => isFeedDue(feed, nowMs))
+        .filter(
+          (feed) => isFeedStale(feed, nowMs) || getUnsavedEntry(feed.feedId)
+        )
         .map((feed) => feed.feedId),
     refreshFeed: (feedId, options) =>
       getQueue(feedId)(refreshFeed, feedId, options),

@@ -22,7 +22,10 @@ export interface ResponseCache {
   readonly set: (key: string, text: string) => void;
 }
 
-export interface FeedConnection {
+export interface FeedConnection extends Pick<
+  RefreshOptions,
+  'waitBeforeRequest'
+> {
   readonly httpClient: HttpClient;
   readonly baseUrl: string;
   /** The pause before each request for a single record. */

@@ -103,7 +103,7 @@ async function updateSnapshot(
 ): Promise<SnapshotResult> {
   const batchOptions = {
     concurrency: CONCURRENCY,
-    isUpdate: network.routes.length > 0,
+    canSkipKeys: network.routes.length > 0 && listings.length > 1,
   };
   const listsByListing = await fetchBatch(
     listings,
@@ -182,7 +182,8 @@ export function createCitybusFeed(connection: FeedConnection): CatalogFeed {
   return {
     feedId: 'ctb',
     isBulk: false,
-    fetchSnapshot: (request) => fetchSnapshot(connection, request),
+    fetchSnapshot: ({ waitBeforeRequest, ...request }) =>
+      fetchSnapshot({ ...connection, waitBeforeRequest }, request),
     routeUpdater: {
       isStale: isRouteStale,
       fetchRoute: async (previous, number, nowMs) => {

@@ -15,14 +15,15 @@ import { waitForTimeout } from './wait-for-timeout';
 const LIST_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Keeps one broken record from blocking every update of its feed. */
-const MAX_UPDATE_FAILURE_COUNT = 3;
+const MAX_SKIPPED_COUNT = 3;
 
 export type FetchResult<T> = Promise<Result<T, HttpError>>;
 
 export async function fetchListText(
-  { httpClient, baseUrl }: FeedConnection,
+  { httpClient, baseUrl, waitBeforeRequest }: FeedConnection,
   path: string
 ): FetchResult<string> {
+  await waitBeforeRequest?.();
   const response = await httpClient.send({
     url: `${baseUrl}${path}`,
     timeoutMs: LIST_TIMEOUT_MS,
@@ -64,9 +65,10 @@ export interface RecordSource extends FeedConnection {
 
 /** Fetches one record, unless an earlier attempt has cached its reply. */
 export async function fetchRecord<Value>(
-  { httpClient, baseUrl, requestIntervalMs, responseCache }: RecordSource,
+  source: RecordSource,
   { path, revision, parse }: RecordRequest<Value>
 ): FetchResult<Value> {
+  const { httpClient, baseUrl, requestIntervalMs, responseCache } = source;
   const url = `${baseUrl}${path}`;
   const cacheKey = `${url} ${revision}`;
   const cachedText = responseCache.get(cacheKey);
@@ -74,6 +76,7 @@ export async function fetchRecord<Value>(
   if (cachedValue?.isOk()) return cachedValue;
 
   if (requestIntervalMs) await waitForTimeout(requestIntervalMs);
+  await source.waitBeforeRequest?.();
   return (await httpClient.send({ url })).andThen(({ text }) =>
     parse(text)
       .andTee(() => responseCache.set(cacheKey, text))
@@ -83,8 +86,8 @@ export async function fetchRecord<Value>(
 
 interface BatchOptions {
   readonly concurrency: number;
-  /** An update can skip a few failed keys; a full crawl can skip none. */
-  readonly isUpdate: boolean;
+  /** Whether a few keys can have an error status or a malformed reply. */
+  readonly canSkipKeys: boolean;
 }
 
 /**
@@ -95,17 +98,18 @@ interface BatchOptions {
 export async function fetchBatch<Key, Value>(
   keys: readonly Key[],
   fetchValue: (key: Key) => FetchResult<Value>,
-  { concurrency, isUpdate }: BatchOptions
+  { concurrency, canSkipKeys }: BatchOptions
 ): FetchResult<Map<Key, Value>> {
-  const maxFailureCount = isUpdate ? MAX_UPDATE_FAILURE_COUNT : 0;
-  const errors: HttpError[] = [];
+  let remainingSkipCount = canSkipKeys ? MAX_SKIPPED_COUNT : 0;
+  let fatalError: HttpError | undefined;
   const entries = await pLimit(concurrency).map(keys, async (key) => {
-    if (errors.length > maxFailureCount) return [];
+    if (fatalError) return [];
     const result = await fetchValue(key);
     if (result.isOk()) return [[key, result.value] as const];
-    errors.push(result.error);
+    const isRecordError = ['status', 'malformed'].includes(result.error.kind);
+    if (isRecordError && remainingSkipCount > 0) remainingSkipCount -= 1;
+    else fatalError ??= result.error;
     return [];
   });
-  const fatalError = errors[maxFailureCount];
   return fatalError ? err(fatalError) : ok(new Map(entries.flat()));
 }

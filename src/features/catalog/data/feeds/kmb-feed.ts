@@ -152,6 +152,7 @@ export function createKmbFeed(connection: FeedConnection): CatalogFeed {
   return {
     feedId: 'kmb',
     isBulk: true,
-    fetchSnapshot: (request) => fetchSnapshot(connection, request),
+    fetchSnapshot: ({ waitBeforeRequest, ...request }) =>
+      fetchSnapshot({ ...connection, waitBeforeRequest }, request),
   };
 }

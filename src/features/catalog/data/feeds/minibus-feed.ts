@@ -84,7 +84,7 @@ async function fetchChanges(
 ): FetchResult<Changes> {
   const options = {
     concurrency: CONCURRENCY,
-    isUpdate: base.routes.length > 0,
+    canSkipKeys: base.routes.length > 0,
   };
   const directionsByKey = await fetchBatch(
     routeKeys,
@@ -269,6 +269,7 @@ export function createMinibusFeed(connection: FeedConnection): CatalogFeed {
   return {
     feedId: 'gmb',
     isBulk: false,
-    fetchSnapshot: (request) => fetchSnapshot(connection, request),
+    fetchSnapshot: ({ waitBeforeRequest, ...request }) =>
+      fetchSnapshot({ ...connection, waitBeforeRequest }, request),
   };
 }

@@ -212,6 +212,7 @@ export function createMtrBusFeed(connection: FeedConnection): CatalogFeed {
   return {
     feedId: 'mtrbus',
     isBulk: true,
-    fetchSnapshot: (request) => fetchSnapshot(connection, request),
+    fetchSnapshot: ({ waitBeforeRequest, ...request }) =>
+      fetchSnapshot({ ...connection, waitBeforeRequest }, request),
   };
 }
