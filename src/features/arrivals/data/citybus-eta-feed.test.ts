@@ -6,11 +6,11 @@ import {
   arrivalsCatalog,
   getTarget,
 } from '../../../../tests/support/arrivals-network';
-import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 import {
   createCitybusRow,
   toFeedTime,
 } from '../../../../tests/support/eta-wire-rows';
+import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 
 const OTHER_TIME = toFeedTime('11:20:00');
 const STOP_QUERY = {

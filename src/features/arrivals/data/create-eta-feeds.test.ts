@@ -4,7 +4,6 @@ import {
   arrivalsCatalog,
   getTarget,
 } from '../../../../tests/support/arrivals-network';
-import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 import {
   createCitybusRow,
   createKmbRow,
@@ -13,6 +12,7 @@ import {
   createMtrBus,
   createMtrStop,
 } from '../../../../tests/support/eta-wire-rows';
+import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 
 const FUZZ_OPTIONS = { seed: 20_270_104, numRuns: 300 };
 

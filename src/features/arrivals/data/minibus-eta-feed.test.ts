@@ -2,11 +2,11 @@ import {
   arrivalsCatalog,
   getTarget,
 } from '../../../../tests/support/arrivals-network';
-import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 import {
   createMinibusEta,
   createMinibusStatus,
 } from '../../../../tests/support/eta-wire-rows';
+import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 import type { EtaScope } from '../domain/eta-feed';
 
 const readStatuses = (data: unknown[], scope: EtaScope = 'stop') =>

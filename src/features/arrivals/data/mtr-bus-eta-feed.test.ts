@@ -2,12 +2,12 @@ import {
   arrivalsCatalog,
   getTarget,
 } from '../../../../tests/support/arrivals-network';
-import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 import {
   createMtrBus,
   createMtrStop,
   toFeedTime,
 } from '../../../../tests/support/eta-wire-rows';
+import { readEtaReply } from '../../../../tests/support/read-eta-reply';
 
 const QUERY = {
   catalog: arrivalsCatalog,
