@@ -1,4 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { object, string } from 'yup';
 
 export const MAX_NAME_LENGTH = 30;
 
@@ -32,6 +33,16 @@ export function findNameError(name: string): NameError | null {
     normalizeName(name).length > MAX_NAME_CODE_UNITS;
   return isTooLong ? 'nameTooLong' : null;
 }
+
+/** The message of a validation error is its {@link NameError}. */
+export const nameFormSchema = object({
+  name: string()
+    .defined()
+    .test((name, { createError }) => {
+      const nameError = findNameError(name);
+      return nameError === null || createError({ message: nameError });
+    }),
+});
 
 /** Shortens `name` so that it fits in 30 characters together with `suffix`. */
 export function truncateName(name: string, suffix = ''): string {

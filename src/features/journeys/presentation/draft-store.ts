@@ -19,8 +19,7 @@ export interface DraftState {
   readonly load: () => Promise<void>;
   /** Applies `draft` at once, and shows a notice if it cannot be stored. */
   readonly setDraft: (draft: JourneyDraft) => Promise<void>;
-  /** Returns an empty draft with a new journey id. */
-  readonly createEmptyDraft: () => JourneyDraft;
+  readonly createJourneyId: () => string;
   readonly clear: () => Promise<Result<void, StorageError>>;
 }
 
@@ -48,7 +47,7 @@ export function createDraftStore({
 
   return createStore<DraftState>()((set) => ({
     draft: createEmptyDraft(),
-    createEmptyDraft,
+    createJourneyId: createId,
 
     load: async () => {
       const draft = (await storedDraft.read()).unwrapOr(undefined);

@@ -2,7 +2,8 @@ import { commonMessages } from '@/core/i18n/common-messages';
 import type { Language } from '@/core/i18n/language';
 
 import type { LegEstimate } from '../domain/journey-estimate';
-import type { JourneyLeg } from '../domain/models';
+import { getStopCount } from '../domain/journey-leg';
+import type { JourneyLeg, LegSelection } from '../domain/models';
 import { isSameStop } from '../domain/transfer';
 import { journeyMessages } from './i18n';
 
@@ -12,6 +13,16 @@ export function describeWalk(walkMeters: number, language: Language): string {
   return isSameStop(walkMeters)
     ? t.sameStop
     : t.walk(commonMessages[language].distance(walkMeters));
+}
+
+/** Returns a label such as "13 stops · 20 min". */
+export function describeLegLength(
+  leg: LegSelection & Pick<JourneyLeg, 'rideMinutesEstimate'>,
+  language: Language
+): string {
+  const common = commonMessages[language];
+  const minutes = Math.max(1, Math.round(leg.rideMinutesEstimate));
+  return `${common.stops(getStopCount(leg))} · ${common.minutes(minutes)}`;
 }
 
 export function describeBrokenLeg(leg: JourneyLeg, language: Language): string {
@@ -25,12 +36,13 @@ export function describeBrokenLeg(leg: JourneyLeg, language: Language): string {
 /** Returns why a leg after a transfer has no time, or null if it needs no note. */
 export function describeMissingConnection(
   leg: JourneyLeg,
-  estimate: LegEstimate | undefined,
+  estimate: LegEstimate,
   language: Language
 ): string | null {
   const t = journeyMessages[language];
-  if (estimate?.kind === 'noBus') return t.noConnection;
-  return estimate?.kind === 'unavailable'
+  if (leg.index === 0) return null;
+  if (estimate.kind === 'noBus') return t.noConnection;
+  return estimate.kind === 'unavailable'
     ? t.timesUnavailable(leg.routeNumber)
     : null;
 }

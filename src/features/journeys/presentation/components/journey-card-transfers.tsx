@@ -1,16 +1,14 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactNode } from 'react';
 
 import { Divider } from '@/core/components/card';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
-import { useTheme } from '@/core/theme/theme';
 import { formatClockTime } from '@/core/time/hong-kong-time';
 
 import { journeyMessages } from '../i18n';
 import { describeMissingConnection } from '../journey-labels';
 import { getLiveTimes, type LiveLeg } from '../use-live-legs';
-import { NoteLine } from './note-line';
+import { NoteLine, WarningLine } from './note-line';
 
 /** One line for each transfer of a journey's card. */
 export function JourneyCardTransfers({
@@ -20,7 +18,6 @@ export function JourneyCardTransfers({
 }): ReactNode {
   const t = useMessages(journeyMessages);
   const language = useLanguage();
-  const { colors } = useTheme();
 
   return liveLegs.map(({ leg, estimate }, legIndex) => {
     const previous = liveLegs[legIndex - 1];
@@ -39,13 +36,7 @@ export function JourneyCardTransfers({
               : t.changeAtTime(stopName, formatClockTime(alightMs))
           }
         />
-        {problem !== null && (
-          <NoteLine
-            glyph={TriangleAlert}
-            text={problem}
-            color={colors.tight.text}
-          />
-        )}
+        {problem !== null && <WarningLine text={problem} />}
       </Fragment>
     );
   });

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,6 +27,13 @@ export function NoteLine({ glyph, text, color }: NoteLineProps): ReactNode {
         {text}
       </AppText>
     </View>
+  );
+}
+
+export function WarningLine({ text }: Pick<NoteLineProps, 'text'>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NoteLine glyph={TriangleAlert} text={text} color={colors.tight.text} />
   );
 }
 

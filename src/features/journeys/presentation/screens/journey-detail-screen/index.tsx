@@ -15,7 +15,7 @@ import { spacing } from '@/core/theme/tokens';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { MissingOperatorsBanner } from '@/features/catalog/presentation/components/missing-operators-banner';
 import { useLocationStore } from '@/features/location/presentation/location-context';
-import { MapBackButton } from '@/features/map/presentation/components/map-back-button';
+import { MapHeader } from '@/features/map/presentation/components/map-header';
 import { MapLayout } from '@/features/map/presentation/components/map-layout';
 
 import { isLegInCatalog } from '../../../domain/journey-leg';
@@ -63,7 +63,7 @@ function JourneyDetail({
       sheetRatio={0.6}
       controls={
         <>
-          <MapBackButton onPress={navigateBack} />
+          <MapHeader onBack={navigateBack} />
           <View style={styles.buttons}>
             <IconButton
               variant="floating"
