@@ -15,6 +15,18 @@ export interface PatternMatch {
   readonly similarity: number;
 }
 
+/** Two directions that share a loop road are both somewhat similar. */
+function isBestDirection(
+  match: PatternMatch,
+  _index: number,
+  sortedMatches: readonly PatternMatch[]
+): boolean {
+  const { routeId } = match.pattern;
+  return (
+    sortedMatches.find(({ pattern }) => pattern.routeId === routeId) === match
+  );
+}
+
 /** Returns each route's plausible patterns, the most similar first. */
 export function matchPatterns(
   routes: readonly LocatedRoute[],
@@ -30,6 +42,7 @@ export function matchPatterns(
       }))
       .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
       .sort((first, second) => second.similarity - first.similarity)
+      .filter(isBestDirection)
   );
   return groupByKey(matches, ({ route }) => route.id);
 }

@@ -8,6 +8,9 @@ import {
 
 import { findLowerBound } from './collections';
 
+/** Keeps a rounding error from repeating an end point of a slice. */
+const MIN_SPACING_METERS = 0.001;
+
 export interface Polyline {
   /** At least one point. */
   readonly coords: readonly LngLat[];
@@ -61,7 +64,10 @@ export function slicePolyline(
 ): LngLat[] {
   const innerCoords = polyline.coords.filter((_, index) => {
     const offsetMeters = polyline.coordOffsetsMeters[index] ?? 0;
-    return offsetMeters > fromMeters && offsetMeters < toMeters;
+    return (
+      offsetMeters > fromMeters + MIN_SPACING_METERS &&
+      offsetMeters < toMeters - MIN_SPACING_METERS
+    );
   });
   return [
     toLngLat(getPositionAtOffset(polyline, fromMeters)),

@@ -9,7 +9,7 @@ import { getCoordOffsets } from './polyline';
 
 /**
  * Traffic keeps left, so of two passes along one road a stop belongs to the
- * pass that has it on the left.
+ * pass that has it on the left. This does not hold in a terminus.
  */
 const RIGHT_SIDE_COST_METERS = 8;
 
@@ -21,6 +21,13 @@ export interface ShapePosition {
   readonly offsetMeters: number;
   /** The distance from the stop to the shape at that offset. */
   readonly distanceMeters: number;
+}
+
+/** A stop in meters east and north. */
+interface StopPoint {
+  readonly x: number;
+  readonly y: number;
+  readonly maxSideCost: number;
 }
 
 /** A straight piece of the shape, in meters east and north. */
@@ -62,12 +69,12 @@ function createSegments(coords: readonly LngLat[]): Segment[] {
 
 /** Puts `stop` at its nearest point of `segment` that is not before `previous`. */
 function placeStop(
-  stop: Coordinates,
+  stop: StopPoint,
   segment: Segment,
   previous: Placement | undefined
 ): Placement {
-  const east = stop.lng * METERS_PER_DEGREE_LNG - segment.x;
-  const north = stop.lat * METERS_PER_DEGREE_LAT - segment.y;
+  const east = stop.x - segment.x;
+  const north = stop.y - segment.y;
   const along = east * segment.directionX + north * segment.directionY;
   const left = north * segment.directionX - east * segment.directionY;
   const offsetMeters = Math.max(
@@ -77,7 +84,7 @@ function placeStop(
   );
   const overshoot = segment.offsetMeters + along - offsetMeters;
   const distanceMeters = Math.sqrt(overshoot * overshoot + left * left);
-  const sideCost = left < 0 ? Math.min(-left, RIGHT_SIDE_COST_METERS) : 0;
+  const sideCost = left < 0 ? Math.min(-left, stop.maxSideCost) : 0;
   return {
     offsetMeters,
     distanceMeters,
@@ -96,22 +103,20 @@ function selectCheaper(
 
 /** A cheap test that rules out most segments. */
 function findNearbySegments(
-  stop: Coordinates,
+  stop: StopPoint,
   segments: readonly Segment[]
 ): Segment[] {
-  const stopX = stop.lng * METERS_PER_DEGREE_LNG;
-  const stopY = stop.lat * METERS_PER_DEGREE_LAT;
   return segments.filter(({ x, y, lengthMeters }) => {
     const reachMeters = lengthMeters + MAX_STOP_TO_SHAPE_METERS;
-    const east = stopX - x;
-    const north = stopY - y;
+    const east = stop.x - x;
+    const north = stop.y - y;
     return east * east + north * north <= reachMeters * reachMeters;
   });
 }
 
 /** Returns the cheapest placement of `stop` on each segment that it can follow. */
 function extendPlacements(
-  stop: Coordinates,
+  stop: StopPoint,
   segments: readonly Segment[],
   previousPlacements: readonly Placement[]
 ): Placement[] {
@@ -148,7 +153,13 @@ export function alignStopsToShape(
 ): ShapePosition[] | undefined {
   const allSegments = createSegments(shapeCoords);
   let placements: Placement[] | undefined;
-  for (const stop of stops) {
+  for (const [index, { lat, lng }] of stops.entries()) {
+    const isTerminus = index === 0 || index === stops.length - 1;
+    const stop: StopPoint = {
+      x: lng * METERS_PER_DEGREE_LNG,
+      y: lat * METERS_PER_DEGREE_LAT,
+      maxSideCost: isTerminus ? 0 : RIGHT_SIDE_COST_METERS,
+    };
     const segments = findNearbySegments(stop, allSegments);
     placements = (
       placements

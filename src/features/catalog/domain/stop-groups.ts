@@ -1,7 +1,7 @@
 import type { Catalog, StopDistance } from './catalog';
+import { getFeedId } from './identifiers';
 import { memoizeByKey } from './memoize';
 import { FEED_IDS, type Stop, type StopGroup } from './models';
-import { getFeedId } from './identifiers';
 
 const GROUP_RADIUS_METERS = 40;
 const MAX_HEADING_DIFFERENCE_DEGREES = 60;
