@@ -2,7 +2,7 @@ import type { Coordinates } from '@/core/geo/coordinates';
 import { SECOND_MS } from '@/core/time/durations';
 import { getPositionAtOffset } from '@/features/catalog/domain/route-geometry';
 import type { CatalogStore } from '@/features/catalog/presentation/catalog-store';
-import { getLegPath } from '@/features/ride/domain/leg-path';
+import { getLegPath, type LegPath } from '@/features/ride/domain/leg-path';
 import type { LocationFix } from '@/features/ride/domain/models';
 import type { Ride, RideStore } from '@/features/ride/presentation/ride-store';
 
@@ -18,12 +18,22 @@ const TRANSFER_WAIT_MS = 65 * SECOND_MS;
 /** A rider who asks for an alert is already on board, this far from the stop. */
 const ALERT_STOP_COUNT = 5;
 
+/** The tunnel and the detour begin this far into the ride, and never end. */
+const INCIDENT_START_METERS = 400;
+const DETOUR_DEGREES = 0.02;
+
+/** A missed stop has no signal within this distance of it. */
+const MISSED_STOP_RADIUS_METERS = 350;
+
+export const RIDE_INCIDENTS = ['tunnel', 'detour', 'missedStop'] as const;
+
 interface RideSimulationOptions {
   readonly rideLocationProvider: FakeRideLocationProvider;
   readonly rideStore: RideStore;
   readonly catalogStore: CatalogStore;
   /** The seconds that the bus drives in one real second. */
   readonly speedMultiplier: number;
+  readonly incident?: (typeof RIDE_INCIDENTS)[number];
   readonly onMove?: (position: Coordinates) => void;
 }
 
@@ -50,23 +60,44 @@ export function startRideSimulation({
   rideStore,
   catalogStore,
   speedMultiplier,
+  incident,
   onMove,
 }: RideSimulationOptions): () => void {
   const fixCount = Math.max(1, Math.round(speedMultiplier));
   let legKey = '';
+  let startOffsetMeters = 0;
   let offsetMeters = 0;
   let timestampMs = 0;
 
-  function driveOneSecond(ride: Ride): LocationFix {
+  /** Returns null where the incident leaves no signal. */
+  function locateBus(path: LegPath): Coordinates | null {
+    const position = getPositionAtOffset(path, offsetMeters);
+    const hasBegun = offsetMeters - startOffsetMeters > INCIDENT_START_METERS;
+    const isNearStop =
+      Math.abs(path.lengthMeters - offsetMeters) < MISSED_STOP_RADIUS_METERS;
+    if (incident === 'tunnel' && hasBegun) return null;
+    if (incident === 'missedStop' && isNearStop) return null;
+    return incident === 'detour' && hasBegun
+      ? { ...position, lat: position.lat + DETOUR_DEGREES }
+      : position;
+  }
+
+  function driveOneSecond(ride: Ride): LocationFix | null {
     const path = getLegPath(catalogStore.getState().catalog, ride.status.leg);
-    const stepMeters = isBusWaiting(ride) ? 0 : BUS_SPEED_METERS_PER_SECOND;
-    offsetMeters = Math.min(offsetMeters + stepMeters, path.lengthMeters);
+    const isAtEnd =
+      offsetMeters >= path.lengthMeters && incident !== 'missedStop';
+    if (!isBusWaiting(ride) && !isAtEnd) {
+      offsetMeters += BUS_SPEED_METERS_PER_SECOND;
+    }
     timestampMs += SECOND_MS;
-    return {
-      ...getPositionAtOffset(path, offsetMeters),
-      accuracyMeters: FIX_ACCURACY_METERS,
-      timestampMs,
-    };
+    const position = locateBus(path);
+    return (
+      position && {
+        ...position,
+        accuracyMeters: FIX_ACCURACY_METERS,
+        timestampMs,
+      }
+    );
   }
 
   function reportFixes(): void {
@@ -75,11 +106,16 @@ export function startRideSimulation({
     const { id, legIndex, legState } = ride.session;
     if (legKey !== `${id}:${legIndex}`) {
       legKey = `${id}:${legIndex}`;
-      offsetMeters = getStartOffsetMeters(ride);
+      startOffsetMeters = getStartOffsetMeters(ride);
+      offsetMeters = startOffsetMeters;
       timestampMs = legState.tracking.lastFixTimestampMs ?? Date.now();
     }
-    const fixes = Array.from({ length: fixCount }, () => driveOneSecond(ride));
-    fixes.slice(-1).forEach(({ lat, lng }) => onMove?.({ lat, lng }));
+    const fixes = Array.from({ length: fixCount }, () =>
+      driveOneSecond(ride)
+    ).filter((fix) => fix !== null);
+    const lastFix = fixes.at(-1);
+    if (!lastFix) return;
+    onMove?.({ lat: lastFix.lat, lng: lastFix.lng });
     void rideLocationProvider.pushFixes(fixes);
   }
 
