@@ -7,7 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
@@ -39,7 +39,6 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -48,41 +47,40 @@ export function Dialog({
       animationType="fade"
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          style={StyleSheet.absoluteFill}
-          onPress={onDismiss}
-        />
-        <View
-          style={[
-            styles.frame,
-            styles[placement],
-            { marginTop: insets.top, marginBottom: insets.bottom },
-          ]}
-        >
-          <FloatingPanel style={styles.panel} onAccessibilityEscape={onDismiss}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+      <SafeAreaProvider>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            style={StyleSheet.absoluteFill}
+            onPress={onDismiss}
+          />
+          <SafeAreaView style={[styles.frame, styles[placement]]}>
+            <FloatingPanel
+              style={styles.panel}
+              onAccessibilityEscape={onDismiss}
             >
-              <AppText role="heading" variant="cardTitle" maxScale={1.6}>
-                {title}
-              </AppText>
-              {message !== undefined && (
-                <AppText variant="secondary">{message}</AppText>
-              )}
-              {children}
-              <View style={styles.actions}>
-                {actions.map((action) => (
-                  <Button key={action.label} variant="tinted" {...action} />
-                ))}
-              </View>
-            </ScrollView>
-          </FloatingPanel>
-        </View>
-      </KeyboardAvoidingView>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <AppText role="heading" variant="cardTitle" maxScale={1.6}>
+                  {title}
+                </AppText>
+                {message !== undefined && (
+                  <AppText variant="secondary">{message}</AppText>
+                )}
+                {children}
+                <View style={styles.actions}>
+                  {actions.map((action) => (
+                    <Button key={action.label} variant="tinted" {...action} />
+                  ))}
+                </View>
+              </ScrollView>
+            </FloatingPanel>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,7 +1,10 @@
-import { addEventListener } from '@react-native-community/netinfo';
+import { addEventListener, configure } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import type { DeviceMonitor } from './device-store';
+
+// By default NetInfo polls a third party's server to test the connection.
+configure({ reachabilityShouldRun: () => false });
 
 export const nativeDeviceMonitor: DeviceMonitor = {
   watchForeground: (listener) => {

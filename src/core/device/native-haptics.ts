@@ -4,9 +4,8 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 
+import { ignoreError } from '../errors/ignore-error';
 import type { Haptics } from './haptics';
-
-const ignoreError = (): void => undefined;
 
 export const nativeHaptics: Haptics = {
   playSelection: () => selectionAsync().catch(ignoreError),

@@ -4,11 +4,9 @@ import { createRequiredContext } from '@/core/react/create-required-context';
 
 import type { LocationState, LocationStore } from './location-store';
 
-const [LocationContext, useLocationContext] = createRequiredContext<{
+export const [LocationContext, useLocationContext] = createRequiredContext<{
   readonly locationStore: LocationStore;
 }>('LocationContext');
-
-export { LocationContext };
 
 export function useLocationStore<T>(selector: (state: LocationState) => T): T {
   return useStore(useLocationContext().locationStore, selector);

@@ -25,7 +25,7 @@ export const LICENCES = [
   {
     name: 'SIL Open Font License 1.1',
     url: 'https://openfontlicense.org',
-    works: 'Inter, Noto Sans',
+    works: 'Inter, Noto Sans HK',
   },
   {
     name: 'Open Database License 1.0',

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+
+import { AppText } from '@/core/components/app-text';
+import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { hrefs } from '@/core/navigation/hrefs';
+import {
+  useIsVisible,
+  type VisibleIndexes,
+} from '@/core/react/visible-indexes';
+import { useClock } from '@/core/time/use-clock';
+import { describeRouteGroup } from '@/features/catalog/presentation/catalog-labels';
+import { RouteRow } from '@/features/catalog/presentation/components/route-row';
+
+import {
+  getRemainingSeconds,
+  splitRemainingSeconds,
+} from '../../domain/countdown';
+import type { Eta } from '../../domain/models';
+import type { StopRoute } from '../../domain/stop-routes';
+import { arrivalsMessages } from '../i18n';
+import {
+  useArrivalsNote,
+  useSpokenEtas,
+  useUpcomingEtas,
+} from '../use-arrival-display';
+import { useArrivals } from '../use-arrivals';
+import { ChipSkeleton, CountdownChip } from './countdown-chip';
+
+interface ArrivalRowProps {
+  readonly stopRoute: StopRoute;
+  /** The row polls only while `index` is among `visibleIndexes`. */
+  readonly visibleIndexes: VisibleIndexes;
+  readonly index: number;
+  /** For a list that has no stop headings. */
+  readonly stopName?: string;
+  readonly showsLaterBuses?: boolean;
+}
+
+function LaterBuses({ etas }: { readonly etas: readonly Eta[] }): ReactNode {
+  const t = useMessages(arrivalsMessages);
+  const text = useClock((nowMs) =>
+    t.laterBuses(
+      etas.map(
+        ({ arrivalAt }) =>
+          splitRemainingSeconds(getRemainingSeconds(arrivalAt, nowMs)).minutes
+      )
+    )
+  );
+  return <AppText variant="secondary">{text}</AppText>;
+}
+
+/** A route at a stop with its next arrival. It opens Route Detail there. */
+export const ArrivalRow = memo(function ArrivalRow({
+  stopRoute: { routeGroup, route, visit },
+  visibleIndexes,
+  index,
+  stopName,
+  showsLaterBuses = false,
+}: ArrivalRowProps): ReactNode {
+  const language = useLanguage();
+  const isVisible = useIsVisible(visibleIndexes, index);
+  const arrivals = useArrivals(visit, { scope: 'stop', isVisible });
+  const etas = useUpcomingEtas(arrivals).slice(0, showsLaterBuses ? 3 : 1);
+  const [nextEta, ...laterEtas] = etas;
+  const note = useArrivalsNote(arrivals, visit);
+  const spokenParts = [
+    describeRouteGroup({ ...routeGroup, primaryRoute: route }, language),
+    stopName,
+    useSpokenEtas(etas),
+    note,
+  ];
+
+  return (
+    <RouteRow
+      routeGroup={routeGroup}
+      spokenLabel={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => router.navigate(hrefs.route(route.id, visit.stopIndex))}
+      trailing={
+        nextEta ? (
+          <CountdownChip eta={nextEta} />
+        ) : (
+          note === null && <ChipSkeleton />
+        )
+      }
+    >
+      <AppText variant="rowTitle" weight={500}>
+        {route.destName[language]}
+      </AppText>
+      {stopName !== undefined && (
+        <AppText variant="secondary">{stopName}</AppText>
+      )}
+      {laterEtas.length > 0 && <LaterBuses etas={laterEtas} />}
+      {note !== null && <AppText variant="secondary">{note}</AppText>}
+    </RouteRow>
+  );
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { spacing } from '@/core/theme/tokens';
+
+import type { Arrivals, ArrivalTarget } from '../../domain/models';
+import { useArrivalsNote, useUpcomingEtas } from '../use-arrival-display';
+import { type ChipSize, ChipSkeleton, CountdownChip } from './countdown-chip';
+
+interface EtaChipsProps {
+  readonly arrivals: Arrivals;
+  readonly target: ArrivalTarget;
+  /** The size of each chip; its length limits how many are shown. */
+  readonly sizes: readonly ChipSize[];
+}
+
+/** The next arrivals as chips that wrap, with a note or a loading state. */
+export function EtaChips({
+  arrivals,
+  target,
+  sizes,
+}: EtaChipsProps): ReactNode {
+  const etas = useUpcomingEtas(arrivals).slice(0, sizes.length);
+  const note = useArrivalsNote(arrivals, target);
+  return (
+    <View style={styles.column}>
+      {etas.length > 0 && (
+        <View style={styles.chips}>
+          {etas.map((eta, index) => (
+            <CountdownChip key={index} eta={eta} size={sizes[index]} />
+          ))}
+        </View>
+      )}
+      {note !== null && <AppText variant="secondary">{note}</AppText>}
+      {note === null && etas.length === 0 && <ChipSkeleton size={sizes[0]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+});
