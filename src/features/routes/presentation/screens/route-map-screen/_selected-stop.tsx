@@ -15,7 +15,7 @@ import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { getStopName } from '@/features/catalog/presentation/catalog-labels';
 
 import { routeDetailMessages } from '../../i18n';
-import { useStopFacts } from '../route-detail-screen/_stop-facts';
+import { useStopFacts } from '../../use-stop-facts';
 import { routeMapMessages } from './_i18n';
 
 const CHIP_SIZES = ['medium', 'small', 'small'] as const;

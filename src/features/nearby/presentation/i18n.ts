@@ -1,0 +1,70 @@
+import { defineMessages } from '@/core/i18n/define-messages';
+
+export const nearbyMessages = defineMessages({
+  en: {
+    title: 'Nearby',
+    seeAll: 'See all',
+    aroundYou: (distance: string) => `Within ${distance} of you`,
+    aroundPickedPoint: (distance: string) =>
+      `Within ${distance} of the point you picked`,
+    pickedTitle: 'Near your picked point',
+    useMyLocation: 'Use my location',
+    pickOnMap: 'Pick on map',
+    turnOn: 'Turn on',
+    deniedTitle: 'Location is off',
+    deniedMessage:
+      'Pick a point to see the stops around it, or turn location on.',
+    unavailableTitle: 'Can’t find your location',
+    unavailableMessage:
+      'Check that location is on in your phone’s settings, or pick a point.',
+    emptyTitle: (distance: string) => `No stops within ${distance}`,
+    emptyMessage:
+      'Yau Lok covers KMB, LWB, Citybus, MTR Bus and green minibuses in Hong Kong.',
+    searchRoute: 'Search a route',
+    showMore: (count: number) =>
+      `Show ${count} more ${count === 1 ? 'route' : 'routes'}`,
+    showNotRunning: (count: number) =>
+      `Show ${count} ${count === 1 ? 'route' : 'routes'} not running now`,
+    showFewer: 'Show fewer routes',
+  },
+  'zh-Hant': {
+    title: '附近',
+    seeAll: '查看全部',
+    aroundYou: (distance) => `你附近 ${distance}內`,
+    aroundPickedPoint: (distance) => `所選地點 ${distance}內`,
+    pickedTitle: '所選地點附近',
+    useMyLocation: '使用我的位置',
+    pickOnMap: '在地圖上選取',
+    turnOn: '開啟定位',
+    deniedTitle: '定位已關閉',
+    deniedMessage: '請在地圖上選取地點以查看附近車站，或開啟定位。',
+    unavailableTitle: '找不到你的位置',
+    unavailableMessage: '請檢查手機的定位服務是否已開啟，或在地圖上選取地點。',
+    emptyTitle: (distance) => `${distance}內沒有車站`,
+    emptyMessage: '「有落」涵蓋香港的九巴、龍運、城巴、港鐵巴士及專線小巴。',
+    searchRoute: '搜尋路線',
+    showMore: (count) => `顯示其餘 ${count} 條路線`,
+    showNotRunning: (count) => `顯示 ${count} 條非服務時間的路線`,
+    showFewer: '收起路線',
+  },
+  'zh-Hans': {
+    title: '附近',
+    seeAll: '查看全部',
+    aroundYou: (distance) => `你附近 ${distance}内`,
+    aroundPickedPoint: (distance) => `所选地点 ${distance}内`,
+    pickedTitle: '所选地点附近',
+    useMyLocation: '使用我的位置',
+    pickOnMap: '在地图上选点',
+    turnOn: '开启定位',
+    deniedTitle: '定位已关闭',
+    deniedMessage: '请在地图上选点以查看附近车站，或开启定位。',
+    unavailableTitle: '无法获取你的位置',
+    unavailableMessage: '请检查手机的定位服务是否已开启，或在地图上选点。',
+    emptyTitle: (distance) => `${distance}内没有车站`,
+    emptyMessage: '“有落”覆盖香港的九巴、龙运、城巴、港铁巴士和专线小巴。',
+    searchRoute: '搜索路线',
+    showMore: (count) => `显示其余 ${count} 条路线`,
+    showNotRunning: (count) => `显示 ${count} 条非运营时段的路线`,
+    showFewer: '收起路线',
+  },
+});
