@@ -70,13 +70,6 @@ export interface ReferenceCalendar {
   readonly serviceDays: Readonly<Record<string, readonly number[]>>;
 }
 
-export interface ReferenceSegmentTime {
-  readonly fromStopId: string;
-  readonly toStopId: string;
-  readonly seconds: number;
-  readonly isDistanceEstimate: boolean;
-}
-
 /** The real network in a feed-neutral format. */
 export interface ReferenceNetwork {
   readonly stops: readonly ReferenceStop[];
@@ -116,8 +109,4 @@ export function readReferenceNetwork(): ReferenceNetwork {
 /** Returns encoded polylines (precision 5, latitude first) by `shapeKey`. */
 export function readReferenceShapes(): Readonly<Record<string, string>> {
   return readNetworkFile('shapes');
-}
-
-export function readReferenceSegmentTimes(): readonly ReferenceSegmentTime[] {
-  return readNetworkFile('segment-times');
 }
