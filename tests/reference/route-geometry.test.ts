@@ -1,8 +1,9 @@
 import { decode } from '@googlemaps/polyline-codec';
 
-import type { LngLat } from '@/core/geo/coordinates';
+import { getDistanceMeters, type LngLat } from '@/core/geo/coordinates';
 import {
   createRoutePath,
+  getPositionAtOffset,
   getRoutePath,
 } from '@/features/catalog/domain/route-geometry';
 
@@ -65,5 +66,60 @@ describe('route paths on the real network', () => {
 
   it('run from stop to stop without a shape', () => {
     expect(getRoutePath(catalog, 'mtrbus-K52-out')?.isApproximate).toBe(true);
+  });
+});
+
+/** Returns the unit vector of the road at each stop where it runs straight. */
+function measureRoadDirections(): Map<string, [number, number]> {
+  const directions = new Map<string, [number, number]>();
+  const routes = catalog
+    .searchRoutes('')
+    .routeGroups.map((group) => group.primaryRoute);
+  for (const { id, stopIds } of routes) {
+    const path = getRoutePath(catalog, id);
+    if (!path || path.isApproximate) continue;
+    stopIds.slice(1, -1).forEach((stopId, index) => {
+      const offsetMeters = path.stopOffsetsMeters[index + 1];
+      const from = getPositionAtOffset(path, offsetMeters - 15);
+      const to = getPositionAtOffset(path, offsetMeters + 15);
+      if (getDistanceMeters(from, to) < 28) return;
+      const length = Math.hypot(to.lng - from.lng, to.lat - from.lat);
+      directions.set(stopId, [
+        (to.lng - from.lng) / length,
+        (to.lat - from.lat) / length,
+      ]);
+    });
+  }
+  return directions;
+}
+
+describe('stop groups, judged by the direction of the road', () => {
+  const directions = measureRoadDirections();
+  const pairs = [...directions].flatMap(([stopId, direction]) =>
+    catalog.findStops(catalog.getStop(stopId)!, 30).flatMap(({ stop }) => {
+      const otherDirection = directions.get(stop.id);
+      if (!otherDirection || stop.id <= stopId) return [];
+      return {
+        cosine:
+          direction[0] * otherDirection[0] + direction[1] * otherDirection[1],
+        isGrouped:
+          catalog.getStopGroup(stopId) === catalog.getStopGroup(stop.id),
+      };
+    })
+  );
+  const getGroupedShare = (selectedPairs: typeof pairs) =>
+    selectedPairs.filter(({ isGrouped }) => isGrouped).length /
+    selectedPairs.length;
+
+  it('join under 3% of the close pairs on opposite kerbs', () => {
+    expect(
+      getGroupedShare(pairs.filter(({ cosine }) => cosine < -0.7))
+    ).toBeLessThan(0.03);
+  });
+
+  it('join over 85% of the close pairs on one kerb', () => {
+    expect(
+      getGroupedShare(pairs.filter(({ cosine }) => cosine > 0.87))
+    ).toBeGreaterThan(0.85);
   });
 });

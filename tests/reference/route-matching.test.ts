@@ -1,20 +1,29 @@
 import { readFileSync } from 'node:fs';
 
 import { type Coordinates, getDistanceMeters } from '@/core/geo/coordinates';
+import { createAxiosHttpClient } from '@/core/http/axios-http-client';
 import { unpackFeed } from '@/features/catalog/data/packed-feed';
 
+import { fetchShapes } from '../../scripts/catalog/transport-department/csdi-shapes';
+import { CSDI_DATASET_IDS } from '../../scripts/catalog/transport-department/endpoints';
 import { parseGtfs } from '../../scripts/catalog/transport-department/gtfs';
 import { locateRoutes } from '../../scripts/catalog/transport-department/located-route';
 import { matchPatterns } from '../../scripts/catalog/transport-department/match-patterns';
+import { matchShapes } from '../../scripts/catalog/transport-department/match-shapes';
+import { startLoopbackServer } from '../../scripts/reference-server/loopback-server';
 import {
   getReferencePath,
   readReferenceNetwork,
+  readReferenceText,
   type ReferenceRoute,
 } from '../../scripts/reference-server/reference-network';
 import { loadBundledCatalog } from '../../scripts/support/load-catalog';
 import { getCatalogRouteId, loadBuiltCatalog } from '../support/built-catalog';
 
 const catalog = loadBuiltCatalog();
+const routes = locateRoutes(
+  loadBundledCatalog().bundledCatalog.feeds.map(unpackFeed)
+);
 const allRecords = readReferenceNetwork().routes;
 const records = allRecords.filter(({ isFeedRoute }) => isFeedRoute);
 const getRouteId = (record: ReferenceRoute) =>
@@ -24,10 +33,7 @@ describe('matching to the GTFS', () => {
   const patterns = parseGtfs(
     readFileSync(getReferencePath('feeds/recorded/td/gtfs.zip'))
   );
-  const matchesByRouteId = matchPatterns(
-    locateRoutes(loadBundledCatalog().bundledCatalog.feeds.map(unpackFeed)),
-    patterns
-  );
+  const matchesByRouteId = matchPatterns(routes, patterns);
 
   it('finds the GTFS route of at least 99% of the routes in that edition', () => {
     const gtfsRouteIds = new Set(patterns.map(({ routeId }) => routeId));
@@ -73,6 +79,36 @@ describe('matching to the GTFS', () => {
       .map(([routeId]) => routeId);
 
     expect(ambiguousRouteIds).toEqual([]);
+  });
+});
+
+describe('the recorded CSDI features', () => {
+  it('match the bus direction and the minibus loop that they describe', async () => {
+    const createRoute = (datasetId: string, shapeKey: string) => ({
+      service: 'transportDepartment' as const,
+      pattern: new RegExp(datasetId),
+      createReply: () => ({
+        body: readReferenceText(
+          `feeds/recorded/td/reshaped-shape-${shapeKey}.json`
+        ),
+      }),
+    });
+    const server = await startLoopbackServer({
+      routes: [
+        createRoute(CSDI_DATASET_IDS.bus, '1001-O'),
+        createRoute(CSDI_DATASET_IDS.minibus, '2000410-O'),
+      ],
+    });
+
+    const shapes = await fetchShapes(
+      createAxiosHttpClient(),
+      server.getBaseUrl('transportDepartment')
+    ).finally(server.close);
+
+    expect([...matchShapes(routes, shapes).keys()]).toEqual([
+      'kmb-1-out-1',
+      'gmb-2000410-1',
+    ]);
   });
 });
 

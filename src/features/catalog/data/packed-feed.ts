@@ -83,16 +83,16 @@ function packStops(
   const stopsById = new Map(network.stops.map((stop) => [stop.id, stop]));
   const stops = [...stopsById.values()].sort(
     (first, second) =>
-      toMicrodegrees(first.lat) - toMicrodegrees(second.lat) ||
-      compareStrings(first.id, second.id)
+      first.lat - second.lat || compareStrings(first.id, second.id)
   );
   const routeIndexesById = new Map(stops.map(({ id }) => [id, [] as number[]]));
   routes.forEach((route, routeIndex) => {
-    for (const stopId of new Set(route.stopIds)) {
+    route.stopIds.forEach((stopId) => {
       const routeIndexes = routeIndexesById.get(stopId);
-      if (routeIndexes) routeIndexes.push(routeIndex);
-      else routeIndexesById.set(stopId, [routeIndex]);
-    }
+      if (!routeIndexes) routeIndexesById.set(stopId, [routeIndex]);
+      else if (routeIndexes.at(-1) !== routeIndex)
+        routeIndexes.push(routeIndex);
+    });
   });
   const headings = estimateStopHeadings(network);
 

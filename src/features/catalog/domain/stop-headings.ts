@@ -9,6 +9,23 @@ import type { FeedNetwork } from './models';
 /** A neighbor nearer than this says little about the direction of the road. */
 const MIN_SEGMENT_METERS = 50;
 
+/** A stop's position, and the weighted sum of the segments that meet there. */
+interface StopVector extends Coordinates {
+  east: number;
+  north: number;
+}
+
+function addSegment(from: StopVector, to: StopVector): void {
+  const east = (to.lng - from.lng) * METERS_PER_DEGREE_LNG;
+  const north = (to.lat - from.lat) * METERS_PER_DEGREE_LAT;
+  const weight =
+    1 / Math.max(east * east + north * north, MIN_SEGMENT_METERS ** 2);
+  from.east += east * weight;
+  from.north += north * weight;
+  to.east += east * weight;
+  to.north += north * weight;
+}
+
 /**
  * Estimates the direction of travel at each stop, in whole degrees clockwise
  * from north, from the stops before and after it on every route. A near
@@ -18,36 +35,24 @@ export function estimateStopHeadings({
   stops,
   routes,
 }: FeedNetwork): Map<string, number> {
-  const stopsById = new Map<string, Coordinates>(
-    stops.map((stop) => [stop.id, stop])
-  );
-  const vectors = new Map<string, { east: number; north: number }>();
-  const addVector = (stopId: string, east: number, north: number): void => {
-    const vector = vectors.get(stopId) ?? { east: 0, north: 0 };
-    vector.east += east;
-    vector.north += north;
-    vectors.set(stopId, vector);
-  };
-
+  const vectorsById = new Map<string, StopVector>();
+  stops.forEach(({ id, lat, lng }) => {
+    vectorsById.set(id, { lat, lng, east: 0, north: 0 });
+  });
   for (const { stopIds } of routes) {
-    stopIds.forEach((fromId, index) => {
-      const toId = stopIds[index + 1] ?? '';
-      const from = stopsById.get(fromId);
-      const to = stopsById.get(toId);
-      if (!from || !to) return;
-      const east = (to.lng - from.lng) * METERS_PER_DEGREE_LNG;
-      const north = (to.lat - from.lat) * METERS_PER_DEGREE_LAT;
-      const weight =
-        1 / Math.max(east ** 2 + north ** 2, MIN_SEGMENT_METERS ** 2);
-      addVector(fromId, east * weight, north * weight);
-      addVector(toId, east * weight, north * weight);
+    let from: StopVector | undefined;
+    stopIds.forEach((stopId) => {
+      const to = vectorsById.get(stopId);
+      if (from && to) addSegment(from, to);
+      from = to ?? from;
     });
   }
 
-  return new Map(
-    [...vectors].map(([stopId, { east, north }]) => [
-      stopId,
-      Math.round((Math.atan2(east, north) * 180) / Math.PI + 360) % 360,
-    ])
-  );
+  const headings = new Map<string, number>();
+  vectorsById.forEach(({ east, north }, stopId) => {
+    if (east === 0 && north === 0) return;
+    const degrees = (Math.atan2(east, north) * 180) / Math.PI;
+    headings.set(stopId, Math.round(degrees + 360) % 360);
+  });
+  return headings;
 }
