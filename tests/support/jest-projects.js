@@ -22,7 +22,11 @@ function createPhoneProject(platform, overrides) {
     displayName: platform,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      '\\.pbf$':
+        require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+    },
     transformIgnorePatterns: [
       firstPattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ...otherPatterns,

@@ -1,9 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useRouteParameter } from '@/core/navigation/use-route-parameter';
 import { NewJourneyScreen } from '@/features/journeys/presentation/screens/journey-builder-screen';
 
 export default function NewJourneyRoute(): ReactNode {
-  const { step } = useLocalSearchParams<{ step?: string }>();
-  return <NewJourneyScreen stepName={step} />;
+  return <NewJourneyScreen stepName={useRouteParameter('step')} />;
 }

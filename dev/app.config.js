@@ -1,0 +1,10 @@
+const { name, slug, scheme, version } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle: 'automatic',
+  platforms: ['ios', 'android', 'web'],
+};

@@ -1,0 +1,67 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+import { AppProviders } from '@/composition/app-providers';
+import { createStores } from '@/composition/create-stores';
+import { startStores } from '@/composition/store-lifecycle';
+
+import { createFakeDependencies } from '../../dev/create-fake-dependencies';
+
+/** A Wednesday morning in Hong Kong. */
+export const NOW_MS = Date.parse('2027-01-13T08:02:00+08:00');
+
+let stopRunningApp;
+
+afterEach(() => {
+  stopRunningApp?.();
+  stopRunningApp = undefined;
+});
+
+/** Advances fake time and lets every resulting render finish. */
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/**
+ * Starts the stores and renders every route on fake timers. A second call with
+ * the same `dependencies` is a restart of the app: storage remains.
+ *
+ * `prepare({ stores, dependencies })` runs before the first render.
+ */
+export async function renderApp({
+  initialUrl = '/',
+  dependencies = createFakeDependencies(),
+  nowMs = stopRunningApp ? Date.now() : NOW_MS,
+  fontScale = 1,
+  isOnboarded = true,
+  prepare = undefined,
+} = {}) {
+  stopRunningApp?.();
+  jest.useFakeTimers({ now: nowMs });
+  const window = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window, screen: window });
+
+  const stores = createStores(dependencies);
+  const stopStores = await startStores(stores);
+  if (isOnboarded) {
+    await stores.settingsStore
+      .getState()
+      .updateSettings({ locationAsked: true });
+  }
+  await prepare?.({ stores, dependencies });
+
+  const view = renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <AppProviders dependencies={dependencies} stores={stores}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  stopRunningApp = () => {
+    view.unmount();
+    stopStores();
+  };
+  await advanceTime(0);
+  return { stores, dependencies, getPathname: view.getPathname.bind(view) };
+}
