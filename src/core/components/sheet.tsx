@@ -65,6 +65,8 @@ export function Sheet({
     <BottomSheet
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animatedPosition={animatedTop}

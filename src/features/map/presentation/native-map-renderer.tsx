@@ -5,10 +5,12 @@ import {
   Images,
   Layer,
   Map,
+  type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
-import { toCoordinates } from '@/core/geo/coordinates';
+import { type Coordinates, toCoordinates } from '@/core/geo/coordinates';
 
 import { MAP_BOUNDS, MAX_ZOOM, MIN_ZOOM } from '../domain/map-camera';
 import {
@@ -29,21 +31,45 @@ const HITBOX = {
 /** A source is hit-tested only if it has a handler. The press bubbles to `Map`. */
 function propagatePress(): void {}
 
+/** Android also sets `userInteraction` for an animation that the app starts. */
+function isGesture({
+  userInteraction,
+  animated,
+}: ViewStateChangeEvent): boolean {
+  return userInteraction && !(Platform.OS === 'android' && animated);
+}
+
+/** The event's own `center` is shifted by the safe area on iOS. */
+function getViewCenter({
+  bounds: [west, south, east, north],
+}: ViewStateChangeEvent): Coordinates {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+interface OverlaySourceProps {
+  readonly overlay: MapOverlay;
+  /** After a style change Android restores sources in no particular order. */
+  readonly previousLayerId: string | undefined;
+}
+
 /** Memoized because `GeoJSONSource` serializes its data on every render. */
 const OverlaySource = memo(function OverlaySource({
-  overlay,
-}: {
-  readonly overlay: MapOverlay;
-}): ReactNode {
+  overlay: { id, data, layers, sourceOptions, isPressable },
+  previousLayerId,
+}: OverlaySourceProps): ReactNode {
   return (
     <GeoJSONSource
-      id={overlay.id}
-      data={overlay.data}
-      {...overlay.sourceOptions}
-      {...(overlay.isPressable && { hitbox: HITBOX, onPress: propagatePress })}
+      id={id}
+      data={data}
+      {...sourceOptions}
+      {...(isPressable && { hitbox: HITBOX, onPress: propagatePress })}
     >
-      {overlay.layers.map((layer) => (
-        <Layer key={layer.id} {...layer} />
+      {layers.map((layer, index) => (
+        <Layer
+          key={layer.id}
+          afterId={layers[index - 1]?.id ?? previousLayerId}
+          {...layer}
+        />
       ))}
     </GeoJSONSource>
   );
@@ -88,11 +114,11 @@ export function NativeMapRenderer({
         )
       }
       onRegionWillChange={({ nativeEvent }) => {
-        if (nativeEvent.userInteraction) onGestureStart();
+        if (isGesture(nativeEvent)) onGestureStart();
       }}
-      onRegionDidChange={({ nativeEvent }) =>
-        onCenterChange(toCoordinates(nativeEvent.center))
-      }
+      onRegionDidChange={({ nativeEvent }) => {
+        if (isLoaded) onCenterChange(getViewCenter(nativeEvent));
+      }}
     >
       <Camera
         ref={cameraRef}
@@ -102,8 +128,12 @@ export function NativeMapRenderer({
         maxBounds={MAP_BOUNDS}
       />
       <Images images={MAP_IMAGES} />
-      {overlays.map((overlay) => (
-        <OverlaySource key={overlay.id} overlay={overlay} />
+      {overlays.map((overlay, index) => (
+        <OverlaySource
+          key={overlay.id}
+          overlay={overlay}
+          previousLayerId={overlays[index - 1]?.layers.at(-1)?.id}
+        />
       ))}
     </Map>
   );

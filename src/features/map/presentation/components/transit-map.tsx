@@ -6,6 +6,7 @@ import type { Coordinates } from '@/core/geo/coordinates';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
 
+import type { BasemapFiles } from '../../domain/basemap-files';
 import { getCamera, type MapPadding } from '../../domain/map-camera';
 import type { MapFocus, MapScene } from '../../domain/map-scene';
 import { mapMessages } from '../i18n';
@@ -29,55 +30,58 @@ interface TransitMapProps extends MapScene, MapListeners {
   readonly onGestureStart: () => void;
 }
 
-/** Fills its parent with the basemap and the scene. */
-export function TransitMap({
+function LoadedMap({
+  files,
   focus,
   padding,
   onPress,
   onGestureStart,
   onCenterChange,
   ...scene
-}: TransitMapProps): ReactNode {
+}: TransitMapProps & { readonly files: BasemapFiles }): ReactNode {
   const { MapRenderer } = useMapServices();
-  const t = useMessages(mapMessages);
   const language = useLanguage();
   const { isDark, fontScale } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const files = useBasemapFiles();
-  const overlays = useOverlays(scene);
 
-  const mapStyle = useMemo(
-    () =>
-      files && createBasemapStyle({ ...files, isDark, language, fontScale }),
+  const basemap = useMemo(
+    () => ({ ...files, isDark, language, fontScale }),
     [files, isDark, language, fontScale]
   );
-  const hasTiles = Boolean(files?.tilesUrl);
+  const mapStyle = useMemo(() => createBasemapStyle(basemap), [basemap]);
+  const overlays = useOverlays(scene, basemap);
+  const hasTiles = files.tilesUrl !== null;
   const camera = useMemo(
     () => focus && getCamera(focus, { padding, hasTiles }),
     [focus, padding, hasTiles]
   );
 
   return (
+    <MapRenderer
+      mapStyle={mapStyle}
+      overlays={overlays}
+      camera={camera}
+      isAnimated={!isMotionReduced}
+      onPress={(point, features) =>
+        onPress?.(point, findPressedMarker(point, features))
+      }
+      onGestureStart={onGestureStart}
+      onCenterChange={(center) => onCenterChange?.(center)}
+    />
+  );
+}
+
+/** Fills its parent with the basemap and the scene. */
+export function TransitMap(props: TransitMapProps): ReactNode {
+  const t = useMessages(mapMessages);
+  const { land } = getMapPalette(useTheme().isDark);
+  const files = useBasemapFiles();
+  return (
     <View
       aria-label={t.map}
-      style={[
-        StyleSheet.absoluteFill,
-        { backgroundColor: getMapPalette(isDark).land },
-      ]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: land }]}
     >
-      {mapStyle && (
-        <MapRenderer
-          mapStyle={mapStyle}
-          overlays={overlays}
-          camera={camera}
-          isAnimated={!isMotionReduced}
-          onPress={(point, features) =>
-            onPress?.(point, findPressedMarker(point, features))
-          }
-          onGestureStart={onGestureStart}
-          onCenterChange={(center) => onCenterChange?.(center)}
-        />
-      )}
+      {files && <LoadedMap files={files} {...props} />}
     </View>
   );
 }

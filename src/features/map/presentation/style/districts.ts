@@ -1,7 +1,3 @@
-import type { FeatureCollection } from 'geojson';
-
-import type { Language } from '@/core/i18n/language';
-
 type District = readonly [
   english: string,
   traditional: string,
@@ -11,9 +7,9 @@ type District = readonly [
 ];
 
 /** Where two labels collide, the earlier one is drawn. */
-const DISTRICTS: readonly District[] = [
+export const DISTRICTS: readonly District[] = [
   ['Central', '中環', '中环', 22.281, 114.157],
-  ['Mong Kok', '旺角', '旺角', 22.3195, 114.1695],
+  ['Mong Kok', '旺角', '旺角', 22.3225, 114.168],
   ['Sha Tin', '沙田', '沙田', 22.382, 114.189],
   ['Tsuen Wan', '荃灣', '荃湾', 22.372, 114.114],
   ['Tuen Mun', '屯門', '屯门', 22.392, 113.975],
@@ -63,21 +59,3 @@ const DISTRICTS: readonly District[] = [
   ['Cheung Chau', '長洲', '长洲', 22.209, 114.029],
   ['Lamma Island', '南丫島', '南丫岛', 22.208, 114.123],
 ];
-
-export function createDistrictFeatures(language: Language): FeatureCollection {
-  return {
-    type: 'FeatureCollection',
-    features: DISTRICTS.map(
-      ([english, traditional, simplified, lat, lng], rank) => ({
-        type: 'Feature',
-        geometry: { type: 'Point', coordinates: [lng, lat] },
-        properties: {
-          rank,
-          name: { en: english, 'zh-Hant': traditional, 'zh-Hans': simplified }[
-            language
-          ],
-        },
-      })
-    ),
-  };
-}

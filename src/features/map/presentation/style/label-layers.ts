@@ -2,17 +2,16 @@ import type { SymbolLayerSpecification } from '@maplibre/maplibre-react-native';
 
 import type { Language } from '@/core/i18n/language';
 
-import { MAP_FONT_STACK } from '../../domain/basemap-files';
-import { MAX_ZOOM } from '../../domain/map-camera';
+import {
+  createLabelText,
+  type LabelText,
+  type SymbolLayout,
+} from './label-text';
 import type { MapPalette } from './map-palette';
 import { TILE_SOURCE_ID } from './terrain-layers';
 
-export const DISTRICT_SOURCE_ID = 'districts';
-
 /** Below this zoom the tiles rank villages above urban districts. */
-const TILE_PLACES_MIN_ZOOM = 13;
-
-type SymbolLayout = NonNullable<SymbolLayerSpecification['layout']>;
+export const TILE_PLACES_MIN_ZOOM = 13;
 
 /** `name` is usually Chinese, and `name2` its English counterpart. */
 const NAME_FIELDS: Readonly<Record<Language, SymbolLayout['text-field']>> = {
@@ -29,49 +28,27 @@ const NAME_FIELDS: Readonly<Record<Language, SymbolLayout['text-field']>> = {
 interface LabelOptions {
   readonly palette: MapPalette;
   readonly language: Language;
-  readonly textScale: number;
-  readonly hasTiles: boolean;
+  readonly fontScale: number;
 }
 
-/** Returns the label layers. A later layer wins a collision. */
+/** Returns the tiles' labels. A later layer wins a collision. */
 export function createLabelLayers({
   palette,
   language,
-  textScale,
-  hasTiles,
+  fontScale,
 }: LabelOptions): SymbolLayerSpecification[] {
   const createText = (
     color: string,
     size: number,
     layout?: SymbolLayout
-  ): Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'> => ({
-    type: 'symbol',
-    layout: {
-      'text-field': NAME_FIELDS[language],
-      'text-font': [MAP_FONT_STACK],
-      'text-size': size * textScale,
-      'text-max-width': 8,
-      'text-padding': 6,
-      ...layout,
-    },
-    paint: {
-      'text-color': color,
-      'text-halo-color': palette.land,
-      'text-halo-width': 1.5,
-    },
-  });
-
-  const districtLayer: SymbolLayerSpecification = {
-    id: 'district-labels',
-    source: DISTRICT_SOURCE_ID,
-    maxzoom: hasTiles ? TILE_PLACES_MIN_ZOOM : MAX_ZOOM + 1,
-    ...createText(palette.placeLabel, 13, {
-      'text-field': ['get', 'name'],
-      'symbol-sort-key': ['get', 'rank'],
-    }),
-  };
-  if (!hasTiles) return [districtLayer];
-
+  ): LabelText =>
+    createLabelText({
+      palette,
+      fontScale,
+      color,
+      size,
+      layout: { 'text-field': NAME_FIELDS[language], ...layout },
+    });
   const roadText = createText(palette.roadLabel, 12, {
     'symbol-placement': 'line',
     'symbol-spacing': 320,
@@ -135,8 +112,5 @@ export function createLabelLayers({
       ...createText(palette.placeLabel, 14),
     },
   ];
-  return [
-    ...tileLayers.map((layer) => ({ ...layer, source: TILE_SOURCE_ID })),
-    districtLayer,
-  ];
+  return tileLayers.map((layer) => ({ ...layer, source: TILE_SOURCE_ID }));
 }

@@ -1,4 +1,4 @@
-import { toLngLat } from '@/core/geo/coordinates';
+import { type LngLat, toLngLat } from '@/core/geo/coordinates';
 import { type Colors, getLegColor } from '@/core/theme/colors';
 
 import type { MapLine, MapWalk } from '../../domain/map-scene';
@@ -10,6 +10,29 @@ import {
 } from './features';
 
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
+export function createCorridorOverlay(
+  corridors: readonly (readonly LngLat[])[],
+  color: string
+): MapOverlay {
+  return {
+    id: 'corridors',
+    data: createCollection(
+      corridors.map((coords) => createLineFeature(coords))
+    ),
+    layers: [
+      {
+        id: 'corridors',
+        type: 'line',
+        layout: ROUND_LINE,
+        paint: {
+          'line-color': color,
+          'line-width': ['interpolate', ['linear'], ['zoom'], 10, 1.5, 16, 7],
+        },
+      },
+    ],
+  };
+}
 
 export function createLineOverlay(
   lines: readonly MapLine[],

@@ -5,6 +5,8 @@ export interface MapPalette {
   readonly minorRoad: string;
   readonly majorRoad: string;
   readonly casing: string;
+  /** A bus route that stands in for a street where there are no tiles. */
+  readonly corridor: string;
   readonly building: string;
   readonly roadLabel: string;
   readonly placeLabel: string;
@@ -19,6 +21,7 @@ const LIGHT_PALETTE: MapPalette = {
   minorRoad: '#FFFFFF',
   majorRoad: '#FFFFFF',
   casing: '#DCD8CF',
+  corridor: '#BCC6EA',
   building: '#E0DCD3',
   roadLabel: '#5D6470',
   placeLabel: '#39414D',
@@ -26,14 +29,16 @@ const LIGHT_PALETTE: MapPalette = {
   parkLabel: '#2E6B3C',
 };
 
+/** The land is darker than the panels that float over it. */
 const DARK_PALETTE: MapPalette = {
-  land: '#1B2028',
-  water: '#0E2A40',
-  park: '#1B2E28',
-  minorRoad: '#333B48',
-  majorRoad: '#475162',
-  casing: '#1B2028',
-  building: '#262D38',
+  land: '#0F141B',
+  water: '#0D2940',
+  park: '#13251F',
+  minorRoad: '#2B333F',
+  majorRoad: '#3F4959',
+  casing: '#0F141B',
+  corridor: '#3D4A73',
+  building: '#1D242E',
   roadLabel: '#A9B3C1',
   placeLabel: '#D3DAE4',
   stationLabel: '#93BBF5',

@@ -101,7 +101,7 @@ function RouteMap({
           onPress={() => setFocus({ kind: 'fit', coords: path?.coords ?? [] })}
         />
       }
-      sheetRatio={isLargeText ? 0.48 : 0.32}
+      sheetRatio={isLargeText ? 0.48 : 0.3}
     >
       <SheetScrollView contentContainerStyle={styles.content}>
         {visit && (
