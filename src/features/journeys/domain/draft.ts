@@ -107,13 +107,17 @@ export function getDestination(draft: JourneyDraft): PickedStop | null {
     : draft.destination;
 }
 
+function isGapFar(draft: JourneyDraft, gapIndex: number): boolean {
+  const from = draft.legs[gapIndex - 1]?.alightStop;
+  const to = getGapEnd(draft, gapIndex);
+  return from && to ? getDistanceMeters(from, to) > MAX_TRANSFER_METERS : false;
+}
+
 /** Opens the gap after `legIndex`, else after the last leg, if over 300 m. */
 function openNextGap(draft: JourneyDraft, legIndex: number): JourneyDraft {
-  const gapIndex = [legIndex + 1, draft.legs.length].find((index) => {
-    const from = draft.legs[index - 1]?.alightStop;
-    const to = getGapEnd(draft, index);
-    return from && to && getDistanceMeters(from, to) > MAX_TRANSFER_METERS;
-  });
+  const gapIndex = [legIndex + 1, draft.legs.length].find((index) =>
+    isGapFar(draft, index)
+  );
   return setGap(draft, gapIndex ?? null);
 }
 
@@ -266,16 +270,14 @@ export function alightAtVisit(
   });
 }
 
-/** Opens a gap after the last leg, which no longer ends the journey. */
+/** Opens a gap after the last leg, and forgets a destination it has reached. */
 export function extendDraft(
   draft: JourneyDraft
 ): Result<JourneyDraft, DraftError> {
   if (draft.legs.length >= MAX_LEG_COUNT) return err('tooManyLegs');
-  return ok(
-    draft.gapIndex === draft.legs.length
-      ? draft
-      : setGap({ ...draft, destination: null }, draft.legs.length)
-  );
+  const gapIndex = draft.legs.length;
+  const destination = isGapFar(draft, gapIndex) ? draft.destination : null;
+  return ok(setGap({ ...draft, destination }, gapIndex));
 }
 
 /** Returns whether leaving `draft` would lose something that the rider entered. */
@@ -284,11 +286,6 @@ export function hasDraftChanges(
   initialDraft: JourneyDraft
 ): boolean {
   const describeInput = (input: JourneyDraft): string =>
-    JSON.stringify([
-      input.name,
-      input.legs,
-      getOrigin(input),
-      getDestination(input),
-    ]);
+    JSON.stringify([input.name, input.legs, input.origin, input.destination]);
   return describeInput(draft) !== describeInput(initialDraft);
 }

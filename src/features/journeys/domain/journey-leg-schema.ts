@@ -3,14 +3,19 @@ import { number, object, type ObjectSchema, string } from 'yup';
 import { localizedTextSchema } from '@/core/i18n/language';
 import { OPERATOR_IDS } from '@/features/catalog/domain/models';
 
-import type { JourneyLeg, SavedStop } from './models';
+import { type JourneyLeg, MAX_RIDE_MINUTES, type SavedStop } from './models';
 
 export const indexSchema = number().integer().min(0).required();
 
+export const rideMinutesSchema = number()
+  .positive()
+  .max(MAX_RIDE_MINUTES)
+  .required();
+
 export const savedStopSchema: ObjectSchema<SavedStop> = object({
   name: localizedTextSchema.required(),
-  lat: number().required(),
-  lng: number().required(),
+  lat: number().min(-90).max(90).required(),
+  lng: number().min(-180).max(180).required(),
 });
 
 export const journeyLegSchema: ObjectSchema<JourneyLeg> = object({
@@ -25,5 +30,5 @@ export const journeyLegSchema: ObjectSchema<JourneyLeg> = object({
   alightStopId: string().required(),
   alightStopIndex: indexSchema,
   alightStop: savedStopSchema.required(),
-  rideMinutesEstimate: number().positive().required(),
+  rideMinutesEstimate: rideMinutesSchema,
 });

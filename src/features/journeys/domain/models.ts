@@ -34,6 +34,8 @@ export interface Journey {
 }
 
 export const MAX_LEG_COUNT = 4;
+/** A longer ride time is corrupt data. */
+export const MAX_RIDE_MINUTES = 24 * 60;
 
 /** A stop that the rider has picked, or one end of a leg. */
 export interface PickedStop extends SavedStop {

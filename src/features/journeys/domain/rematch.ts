@@ -5,6 +5,7 @@ import {
   createJourneyLeg,
   getAlightStop,
   getBoardStop,
+  getStopCount,
   isLegInCatalog,
 } from './journey-leg';
 import { deriveLegFields } from './journey-list';
@@ -21,7 +22,8 @@ const REMATCH_RADIUS_METERS = 100;
 function getIndexShift(leg: JourneyLeg, savedLeg: JourneyLeg): number {
   return (
     Math.abs(leg.boardStopIndex - savedLeg.boardStopIndex) +
-    Math.abs(leg.alightStopIndex - savedLeg.alightStopIndex)
+    Math.abs(leg.alightStopIndex - savedLeg.alightStopIndex) +
+    Math.abs(getStopCount(leg) - getStopCount(savedLeg))
   );
 }
 
@@ -64,11 +66,11 @@ export function rematchLegs(
   catalog: Catalog,
   legs: readonly JourneyLeg[]
 ): JourneyLeg[] {
-  return legs.map((leg) => {
+  return legs.map((leg, index) => {
     const currentLeg = hasOperatorData(catalog, leg)
       ? findCurrentLeg(catalog, leg)
       : undefined;
-    return currentLeg ? { ...currentLeg, index: leg.index } : leg;
+    return currentLeg ? { ...currentLeg, index } : leg;
   });
 }
 

@@ -1,5 +1,6 @@
 import { err, ok, type Result } from 'neverthrow';
 
+import { getDistanceMeters } from '@/core/geo/coordinates';
 import type { Catalog } from '@/features/catalog/domain/catalog';
 
 import { getAlightStop, getBoardStop, reindexLegs } from './journey-leg';
@@ -13,26 +14,29 @@ import type { JourneyLeg } from './models';
 /** One-way streets can put the return stop a few blocks away. */
 const RETURN_STOP_RADIUS_METERS = 500;
 
+/** Both ends of a short leg are within the radius of rides in either direction. */
+function leadsBack(returnLeg: JourneyLeg, { boardStop }: JourneyLeg): boolean {
+  return (
+    getDistanceMeters(returnLeg.alightStop, boardStop) <
+    getDistanceMeters(returnLeg.boardStop, boardStop)
+  );
+}
+
 function findReturnLeg(
   catalog: Catalog,
   leg: JourneyLeg
 ): JourneyLeg | undefined {
-  // A circular route returns by its own second half.
-  const returnGroup =
-    catalog.getOppositeRouteGroup(leg.routeId) ??
-    catalog.getRouteGroup(leg.routeId);
+  // A circular route returns by the rest of its own loop.
+  const returnGroup = catalog.getRoute(leg.routeId)?.isCircular
+    ? catalog.getRouteGroup(leg.routeId)
+    : catalog.getOppositeRouteGroup(leg.routeId);
   const matches = findLegMatches(catalog, {
     routes: returnGroup?.routes ?? [],
     from: getAlightStop(leg),
     to: getBoardStop(leg),
     radiusMeters: RETURN_STOP_RADIUS_METERS,
   }).filter(
-    (match) =>
-      hasSimilarRideTime(match.leg, leg) &&
-      // A short leg is within the radius of itself, and is no way back.
-      (match.leg.routeId !== leg.routeId ||
-        match.leg.boardStopIndex >= leg.alightStopIndex ||
-        match.leg.alightStopIndex <= leg.boardStopIndex)
+    (match) => hasSimilarRideTime(match.leg, leg) && leadsBack(match.leg, leg)
   );
   const regularMatches = matches.filter(
     (match) => match.leg.routeId === returnGroup?.primaryRoute.id

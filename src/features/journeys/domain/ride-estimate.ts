@@ -1,7 +1,7 @@
 import { type Coordinates, getDistanceMeters } from '@/core/geo/coordinates';
 import type { Catalog } from '@/features/catalog/domain/catalog';
 
-import type { LegSelection } from './models';
+import { type LegSelection, MAX_RIDE_MINUTES } from './models';
 
 const MINUTES_PER_STOP = 1.5;
 const MINUTES_PER_METER = 1.5 / 1_000;
@@ -38,5 +38,6 @@ export function estimateRideMinutes(
 ): number {
   const stopIds = catalog.getRoute(routeId)?.stopIds ?? [];
   const riddenStopIds = stopIds.slice(boardStopIndex, alightStopIndex + 1);
-  return estimateStopOffsetsMinutes(catalog, riddenStopIds).at(-1) ?? 0;
+  const offsetsMinutes = estimateStopOffsetsMinutes(catalog, riddenStopIds);
+  return Math.min(offsetsMinutes.at(-1) ?? 0, MAX_RIDE_MINUTES);
 }

@@ -1,6 +1,7 @@
-import { array, number, object, type Schema, string } from 'yup';
+import { array, object, type Schema, string } from 'yup';
 
 import { getStopCount } from './journey-leg';
+import { rideMinutesSchema } from './journey-leg-schema';
 import type { JourneyLeg } from './models';
 
 const RIDE_TIMES_PER_LEG = 5;
@@ -18,7 +19,7 @@ export type RideHistory = readonly LegHistory[];
 export const rideHistorySchema: Schema<RideHistory> = array(
   object({
     legKey: string().required(),
-    rideMinutes: array(number().positive().required()).min(1).required(),
+    rideMinutes: array(rideMinutesSchema).min(1).required(),
   }).required()
 ).required();
 
@@ -45,13 +46,13 @@ function getMedian(values: readonly number[]): number | undefined {
     : (lower + upper) / 2;
 }
 
-/** Ignores a `rideMinutes` that is not a positive, finite number. */
+/** Ignores a `rideMinutes` that is not positive, or exceeds a day. */
 export function addRideTime(
   history: RideHistory,
   leg: JourneyLeg,
   rideMinutes: number
 ): RideHistory {
-  if (!Number.isFinite(rideMinutes) || rideMinutes <= 0) return history;
+  if (!rideMinutesSchema.isValidSync(rideMinutes)) return history;
   const legKey = getLegKey(leg);
   const rideTimes = [...getRideTimes(history, leg), rideMinutes];
   return [

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@/core/geo/coordinates';
+import { type Coordinates, getDistanceMeters } from '@/core/geo/coordinates';
 import type { Catalog } from '@/features/catalog/domain/catalog';
 import type { RouteGroup, StopGroup } from '@/features/catalog/domain/models';
 import { compareRouteNumbers } from '@/features/catalog/domain/route-search';
@@ -32,18 +32,18 @@ export function findNearbyStopChoices(
   catalog: Catalog,
   center: Coordinates | null
 ): StopChoices {
-  const stopDistances = center
-    ? catalog.findStops(center, NEARBY_RADIUS_METERS)
-    : [];
-  return {
-    stopGroups: groupStopDistances(
-      catalog,
-      stopDistances.slice(0, MAX_NEARBY_STOP_COUNT)
+  if (!center) return { stopGroups: [], routeGroups: [] };
+  const stopDistances = catalog
+    .findStops(center, NEARBY_RADIUS_METERS)
+    .slice(0, MAX_NEARBY_STOP_COUNT);
+  const stopGroups = groupStopDistances(catalog, stopDistances)
+    .map(({ stopGroup }) => stopGroup)
+    .sort(
+      (first, second) =>
+        getDistanceMeters(center, first) - getDistanceMeters(center, second)
     )
-      .slice(0, MAX_STOP_GROUP_COUNT)
-      .map(({ stopGroup }) => stopGroup),
-    routeGroups: [],
-  };
+    .slice(0, MAX_STOP_GROUP_COUNT);
+  return { stopGroups, routeGroups: [] };
 }
 
 /** Returns the numbers that call at the stop, including those that end there. */

@@ -6,7 +6,7 @@ import type { JourneyLeg } from './models';
 export const MAX_TRANSFER_METERS = 300;
 const MIN_BUFFER_MINUTES = 2;
 /** Poles this close together are one stop to a rider. */
-const MAX_SAME_STOP_METERS = 20;
+const MAX_SAME_STOP_METERS = 15;
 
 export interface Transfer {
   /** The straight-line distance from the alight stop to the next board stop. */

@@ -8,7 +8,7 @@ export const journeyMessages = defineMessages({
     fromStop: (stop: string) => `from ${stop}`,
     changeAt: (stop: string) => `Change at ${stop}`,
     changeAtTime: (stop: string, time: string) =>
-      `Change at ${stop}, about ${time}`,
+      `Change at ${stop}, about\u00A0${time}`,
     noConnection: 'No connection found in the next 60 min',
     timesUnavailable: (routeNumber: string) =>
       `Times for ${routeNumber} are unavailable`,

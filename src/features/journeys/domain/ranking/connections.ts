@@ -47,12 +47,16 @@ function findBoardingPoints(
 ): BoardingPoint[] {
   const pointsByStopId = new Map<string, BoardingPoint>();
   for (const route of destination.routes) {
-    const offsetsMinutes = estimateStopOffsetsMinutes(catalog, route.stopIds);
+    const lastIndex = route.stopIds.findLastIndex((stopId) =>
+      destination.walkMetersByStopId.has(stopId)
+    );
+    const stopIds = route.stopIds.slice(0, lastIndex + 1);
+    const offsetsMinutes = estimateStopOffsetsMinutes(catalog, stopIds);
     const waitCost = getWaitCost(catalog, route.id);
     // The least cost from the start of the route, alighting after `index`.
     let alightCost = Infinity;
-    for (let index = route.stopIds.length - 1; index >= 0; index--) {
-      const stopId = route.stopIds[index] ?? '';
+    for (let index = lastIndex; index >= 0; index--) {
+      const stopId = stopIds[index] ?? '';
       const offsetMinutes = offsetsMinutes[index] ?? 0;
       const cost = waitCost + alightCost - offsetMinutes;
       if (cost < (pointsByStopId.get(stopId)?.cost ?? Infinity)) {

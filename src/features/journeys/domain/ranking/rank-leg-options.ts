@@ -1,6 +1,7 @@
 import type { Coordinates } from '@/core/geo/coordinates';
 import type { Catalog } from '@/features/catalog/domain/catalog';
 import type { Route, RouteGroup } from '@/features/catalog/domain/models';
+import { compareRouteNumbers } from '@/features/catalog/domain/route-search';
 
 import { estimateStopOffsetsMinutes } from '../ride-estimate';
 import { type Continuation, createConnectionFinder } from './connections';
@@ -41,39 +42,36 @@ function findBestRide(
   origin: Catchment,
   getContinuation: (stopId: string) => Continuation | null
 ): RouteOption | undefined {
-  const { id: routeId, stopIds } = route;
-  let offsetsMinutes: readonly number[] | undefined;
-  const getOffsetMinutes = (index: number): number =>
-    (offsetsMinutes ??= estimateStopOffsetsMinutes(catalog, stopIds))[index] ??
-    0;
+  const firstIndex = route.stopIds.findIndex((stopId) =>
+    origin.walkMetersByStopId.has(stopId)
+  );
+  const stopIds = route.stopIds.slice(firstIndex);
+  const offsetsMinutes = estimateStopOffsetsMinutes(catalog, stopIds);
 
   let best: RouteOption | undefined;
-  let boardStopIndex = -1;
-  let walkMeters = 0;
-  // The cost of the walk, less the part of the route that it skips.
-  let boardCost = Infinity;
+  // The cost is that of the walk, less the part of the ride that it saves.
+  let boarding = { boardStopIndex: firstIndex, walkMeters: 0, cost: Infinity };
   stopIds.forEach((stopId, index) => {
-    const continuation = boardStopIndex >= 0 && getContinuation(stopId);
+    const offsetMinutes = offsetsMinutes[index] ?? 0;
+    const continuation = getContinuation(stopId);
     if (continuation) {
-      const cost = boardCost + getOffsetMinutes(index) + continuation.cost;
+      const cost = boarding.cost + offsetMinutes + continuation.cost;
       if (cost < (best?.cost ?? Infinity)) {
         best = {
-          routeId,
-          boardStopIndex,
-          walkMeters,
-          alightStopIndex: index,
+          routeId: route.id,
+          boardStopIndex: boarding.boardStopIndex,
+          walkMeters: boarding.walkMeters,
+          alightStopIndex: firstIndex + index,
           nextRoute: continuation.nextRoute,
           cost,
         };
       }
     }
-    const stopWalkMeters = origin.walkMetersByStopId.get(stopId);
-    if (stopWalkMeters === undefined) return;
-    const stopCost = getWalkCost(stopWalkMeters) - getOffsetMinutes(index);
-    if (stopCost < boardCost) {
-      boardStopIndex = index;
-      walkMeters = stopWalkMeters;
-      boardCost = stopCost;
+    const walkMeters = origin.walkMetersByStopId.get(stopId);
+    if (walkMeters === undefined) return;
+    const cost = getWalkCost(walkMeters) - offsetMinutes;
+    if (cost < boarding.cost) {
+      boarding = { boardStopIndex: firstIndex + index, walkMeters, cost };
     }
   });
   return best;
@@ -99,10 +97,21 @@ function findNearestBoarding(
   };
 }
 
+/** A rider who is offered no alight stop looks for a stop, then for a number. */
+function compareByWalkAndNumber(first: LegOption, second: LegOption): number {
+  return (
+    first.walkMeters - second.walkMeters ||
+    compareRouteNumbers(
+      first.routeGroup.primaryRoute.number,
+      second.routeGroup.primaryRoute.number
+    )
+  );
+}
+
 /**
  * Lists each route direction within 300 m of `from` once: those that stop
- * within 300 m of `to`, then those that connect with one that does, then the
- * rest. Each part is in order of cost.
+ * within 300 m of `to`, then those that connect with one that does, both in
+ * order of cost, then the rest in order of distance.
  */
 export function rankLegOptions(
   catalog: Catalog,
@@ -112,29 +121,28 @@ export function rankLegOptions(
   const listedGroups = new Set([catalog.getRouteGroup(previousRouteId)]);
   const isUnlisted = ({ id }: Route): boolean =>
     !listedGroups.has(catalog.getRouteGroup(id));
-  const legOptions: LegOption[] = [];
 
-  function listOptions(
+  /** Returns the cheapest option of each unlisted group, and marks it listed. */
+  function takeOptions(
     routes: readonly Route[],
     findOption: (route: Route) => RouteOption | undefined
-  ): void {
-    const options = routes.filter(isUnlisted).flatMap((route) => {
+  ): LegOption[] {
+    const routeOptions = routes.filter(isUnlisted).flatMap((route) => {
       const option = findOption(route);
       return option
         ? { ...option, cost: option.cost + getWaitCost(catalog, route.id) }
         : [];
     });
-    options.sort((first, second) => first.cost - second.cost);
-    for (const option of options) {
+    routeOptions.sort((first, second) => first.cost - second.cost);
+    return routeOptions.flatMap((option) => {
       const routeGroup = catalog.getRouteGroup(option.routeId);
-      if (!routeGroup || listedGroups.has(routeGroup)) continue;
+      if (!routeGroup || listedGroups.has(routeGroup)) return [];
       listedGroups.add(routeGroup);
-      legOptions.push({ ...option, routeGroup });
-    }
+      return { ...option, routeGroup };
+    });
   }
 
-  if (to) {
-    const destination = findCatchment(catalog, to);
+  function takeOptionsTo(destination: Catchment): LegOption[] {
     const findFinalWalk = (stopId: string): Continuation | null => {
       const walkMeters = destination.walkMetersByStopId.get(stopId);
       return walkMeters === undefined
@@ -142,7 +150,7 @@ export function rankLegOptions(
         : { cost: getWalkCost(walkMeters), nextRoute: null };
     };
     const originRoutes = new Set(origin.routes);
-    listOptions(
+    const directOptions = takeOptions(
       destination.routes.filter((route) => originRoutes.has(route)),
       (route) => findBestRide(catalog, route, origin, findFinalWalk)
     );
@@ -152,10 +160,15 @@ export function rankLegOptions(
       ...destination,
       routes: destination.routes.filter(isUnlisted),
     });
-    listOptions(origin.routes, (route) =>
+    const connectingOptions = takeOptions(origin.routes, (route) =>
       findBestRide(catalog, route, origin, findConnection)
     );
+    return [...directOptions, ...connectingOptions];
   }
-  listOptions(origin.routes, (route) => findNearestBoarding(route, origin));
-  return legOptions;
+
+  const guidedOptions = to ? takeOptionsTo(findCatchment(catalog, to)) : [];
+  const otherOptions = takeOptions(origin.routes, (route) =>
+    findNearestBoarding(route, origin)
+  );
+  return [...guidedOptions, ...otherOptions.sort(compareByWalkAndNumber)];
 }

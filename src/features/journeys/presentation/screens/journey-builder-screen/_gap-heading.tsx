@@ -6,7 +6,6 @@ import { Banner } from '@/core/components/banner';
 import type { ButtonAction } from '@/core/components/button';
 import { ButtonRow } from '@/core/components/button-row';
 import { SectionTitle } from '@/core/components/section-title';
-import { commonMessages } from '@/core/i18n/common-messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { spacing } from '@/core/theme/tokens';
 
@@ -18,7 +17,7 @@ interface GapHeadingProps {
   readonly hasOptions: boolean;
   readonly onBoardElsewhere: () => void;
   /** Closes the picker without adding a leg. Omitted while there is no leg. */
-  readonly onCancel?: () => void;
+  readonly onSkip?: () => void;
 }
 
 /** The heading of the leg picker. */
@@ -26,17 +25,16 @@ export function GapHeading({
   gap,
   hasOptions,
   onBoardElsewhere,
-  onCancel,
+  onSkip,
 }: GapHeadingProps): ReactNode {
   const t = useMessages(builderMessages);
-  const common = useMessages(commonMessages);
   const stopName = gap.from.name[useLanguage()];
   const isFirstLeg = gap.legIndex === 0;
   const actions: ButtonAction[] = [];
   if (!isFirstLeg || !hasOptions) {
     actions.push({ label: t.boardElsewhere, onPress: onBoardElsewhere });
   }
-  if (onCancel) actions.push({ label: common.cancel, onPress: onCancel });
+  if (onSkip) actions.push({ label: t.skipLeg, onPress: onSkip });
 
   return (
     <View>

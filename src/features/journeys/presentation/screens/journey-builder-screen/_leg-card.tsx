@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
 import { IconButton } from '@/core/components/icon-button';
 import { Touchable } from '@/core/components/touchable';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
-import { useTheme } from '@/core/theme/theme';
+import { createStyles, useTheme } from '@/core/theme/theme';
 import { MIN_TOUCH_SIZE, spacing } from '@/core/theme/tokens';
 import { catalogMessages } from '@/features/catalog/presentation/i18n';
 
@@ -29,6 +29,7 @@ interface LegCardProps {
 
 function LegTimes({ liveLeg }: Pick<LegCardProps, 'liveLeg'>): ReactNode {
   const language = useLanguage();
+  const styles = useStyles();
   const times = getLiveTimes(liveLeg);
   const notes = useLegNotes(liveLeg);
   return (
@@ -54,6 +55,7 @@ export function LegCard({
   const t = useMessages(builderMessages);
   const { toDestination } = useMessages(catalogMessages);
   const language = useLanguage();
+  const styles = useStyles();
   const { colors } = useTheme();
   const { leg } = liveLeg;
   return (
@@ -95,17 +97,16 @@ export function LegCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isLargeText }) => ({
   card: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.gutter,
   },
   heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
+    gap: spacing.sm,
     marginRight: MIN_TOUCH_SIZE - spacing.md,
     marginBottom: spacing.xs,
   },
@@ -120,4 +121,4 @@ const styles = StyleSheet.create({
   },
   error: { paddingBottom: spacing.gutter },
   changeButton: { justifyContent: 'center', marginTop: -spacing.xs },
-});
+}));

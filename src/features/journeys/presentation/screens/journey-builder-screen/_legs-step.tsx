@@ -148,7 +148,7 @@ export function LegsStep({
           gap={gap}
           hasOptions={options.length > 0}
           onBoardElsewhere={() => onOpenStep(createStopStep('gapStart'))}
-          onCancel={
+          onSkip={
             legs.length > 0 ? () => changeDraft(setGap(draft, null)) : undefined
           }
         />

@@ -84,6 +84,8 @@ export function NameStep({
     ({ index }) => getTransferBefore(legs, index)?.isFar
   );
 
+  const isLocked = formState.isSubmitting || formState.isSubmitSuccessful;
+
   function changeName(text: string): void {
     field.onChange(text);
     onChangeName(text);
@@ -125,7 +127,7 @@ export function NameStep({
               returnKeyType="done"
               submitBehavior="submit"
               onChangeText={changeName}
-              onSubmitEditing={() => submit()}
+              onSubmitEditing={isLocked ? undefined : () => submit()}
             />
             {error && <ErrorLine text={errorTexts[error]} />}
           </View>
@@ -148,7 +150,7 @@ export function NameStep({
         <FooterBar>
           <Button
             label={farLegs.length > 0 ? t.saveAnyway : t.save}
-            isDisabled={formState.isSubmitting}
+            isDisabled={isLocked}
             onPress={submit}
           />
         </FooterBar>

@@ -9,6 +9,7 @@ import { getLegColor } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
+import { formatFare } from '@/features/catalog/presentation/catalog-labels';
 
 import {
   getTotalFare,
@@ -62,7 +63,7 @@ export function JourneyTimeline({
   );
   const totalFare = getTotalFare(catalog, journey.legs);
   const totals = [common.minutes(Math.round(totalMinutes))];
-  if (totalFare !== null) totals.push(`$${totalFare.toFixed(1)}`);
+  if (totalFare !== null) totals.push(formatFare(totalFare));
 
   return (
     <View>
