@@ -1,6 +1,7 @@
 import {
   type GeoJSONSource,
   type LayerSpecification,
+  LngLat,
   Map,
   type StyleSpecification,
 } from 'maplibre-gl';
@@ -31,6 +32,22 @@ import { getAssetUrl } from './asset-url';
 /** End-to-end tests reach the map through its container. */
 export interface MapContainer extends HTMLDivElement {
   map?: Map;
+}
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Limits the centre, as the phone does. `maxBounds` would limit the whole view. */
+function constrainView(
+  { lng, lat }: LngLat,
+  zoom: number
+): { center: LngLat; zoom: number } {
+  const [west, south, east, north] = MAP_BOUNDS;
+  return {
+    center: new LngLat(clamp(lng, west, east), clamp(lat, south, north)),
+    zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
+  };
 }
 
 function moveCamera(map: Map, camera: MapCamera, duration: number): void {
@@ -76,7 +93,6 @@ export function BrowserMapRenderer({
   mapStyle,
   overlays,
   camera,
-  isAnimated,
   onPress,
   onGestureStart,
   onCenterChange,
@@ -110,7 +126,7 @@ export function BrowserMapRenderer({
       container,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
-      maxBounds: MAP_BOUNDS,
+      transformConstrain: constrainView,
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
@@ -152,8 +168,8 @@ export function BrowserMapRenderer({
     const map = containerRef.current?.map;
     if (!map || camera === null) return;
     map.resize();
-    moveCamera(map, camera, isAnimated && hasLoaded ? CAMERA_ANIMATION_MS : 0);
-  }, [camera, isAnimated, hasLoaded]);
+    moveCamera(map, camera, hasLoaded ? CAMERA_ANIMATION_MS : 0);
+  }, [camera, hasLoaded]);
 
   return (
     <div

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Feature } from 'geojson';
+import { FlatList } from 'react-native';
 
 import type { Coordinates } from '@/core/geo/coordinates';
 import type { MapRendererProps } from '@/features/map/presentation/map-renderer';
@@ -30,4 +31,15 @@ export async function pressMapMarker(point: Coordinates): Promise<void> {
 export async function panMap(center: Coordinates): Promise<void> {
   await act(async () => getMapProps().onGestureStart());
   await act(async () => getMapProps().onCenterChange(center));
+}
+
+/** Jest computes no layout, so the test says which rows are on screen. */
+export async function showSheetRows(indexes: number[]): Promise<void> {
+  const { onViewableItemsChanged } = screen.UNSAFE_getByType(FlatList).props;
+  act(() =>
+    onViewableItemsChanged({
+      viewableItems: indexes.map((index) => ({ index })),
+    })
+  );
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
 }

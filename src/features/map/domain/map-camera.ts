@@ -26,9 +26,9 @@ export type MapCamera = { readonly padding: MapPadding } & (
   | { readonly center: [lng: number, lat: number]; readonly zoom?: number }
 );
 
-/** Hong Kong with a margin, inside the extent of the coastline data. */
+/** The extent of the coastline data, which the map's centre cannot leave. */
 export const MAP_BOUNDS: MapBounds = [113.5, 21.9, 114.8, 22.85];
-export const MIN_ZOOM = 8.5;
+export const MIN_ZOOM = 7.5;
 export const MAX_ZOOM = 18;
 export const STREET_ZOOM = 16;
 

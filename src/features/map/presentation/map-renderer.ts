@@ -39,10 +39,9 @@ export interface MapRendererProps {
   readonly overlays: readonly MapOverlay[];
   /**
    * The first value is the initial view, and the map moves to each later one.
-   * Null leaves the map where it is.
+   * A move honours reduce motion. Null leaves the map where it is.
    */
   readonly camera: MapCamera | null;
-  readonly isAnimated: boolean;
   /** Reports a tap, with the features of pressable overlays within reach. */
   readonly onPress: (point: Coordinates, features: readonly Feature[]) => void;
   /** Reports that the rider has begun to pan or zoom. */

@@ -8,7 +8,7 @@ import {
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { type Coordinates, toCoordinates } from '@/core/geo/coordinates';
 
@@ -80,7 +80,6 @@ export function NativeMapRenderer({
   mapStyle,
   overlays,
   camera,
-  isAnimated,
   onPress,
   onGestureStart,
   onCenterChange,
@@ -92,11 +91,16 @@ export function NativeMapRenderer({
 
   useEffect(() => {
     if (!isLoaded || camera === null) return;
-    void cameraRef.current?.setStop({
-      ...camera,
-      ...(isAnimated && { duration: CAMERA_ANIMATION_MS, easing: 'ease' }),
-    });
-  }, [camera, isAnimated, isLoaded]);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      cameraRef.current?.setStop({
+        ...camera,
+        ...(!isMotionReduced && {
+          duration: CAMERA_ANIMATION_MS,
+          easing: 'ease',
+        }),
+      })
+    );
+  }, [camera, isLoaded]);
 
   return (
     <Map

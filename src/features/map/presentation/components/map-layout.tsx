@@ -22,6 +22,8 @@ import { type MapListeners, TransitMap } from './transit-map';
 
 /** The strip above the sheet that holds the attribution. */
 const ATTRIBUTION_HEIGHT = 32;
+/** The same strip where it also holds a button. */
+const MAP_BUTTON_HEIGHT = MIN_TOUCH_SIZE + spacing.md;
 /** Room for the marker at the end of a fitted line. */
 const MARKER_MARGIN = 16;
 const MIN_SHEET_HEIGHT = 96;
@@ -77,16 +79,18 @@ export function MapLayout({
     MIN_SHEET_HEIGHT,
     Math.round((mapHeight + footerHeight) * sheetRatio) - footerHeight
   );
-  const sheetHeight = hasSheet ? collapsedHeight : 0;
+  const coveredHeight =
+    (hasSheet ? collapsedHeight : 0) +
+    (mapButton ? MAP_BUTTON_HEIGHT : ATTRIBUTION_HEIGHT);
 
   const padding = useMemo(
     () => ({
       top: controlsBottom + MARKER_MARGIN,
       right: spacing.xxl,
-      bottom: sheetHeight + ATTRIBUTION_HEIGHT + MARKER_MARGIN,
+      bottom: coveredHeight + MARKER_MARGIN,
       left: spacing.xxl,
     }),
-    [controlsBottom, sheetHeight]
+    [controlsBottom, coveredHeight]
   );
   const { lines } = mapProps;
   const lineFocus = useMemo(
@@ -109,7 +113,7 @@ export function MapLayout({
   // An expanded sheet leaves room for the attribution only.
   const mapButtonStyle = useAnimatedStyle(() => ({
     display:
-      hasSheet && sheetTop.get() < controlsBottom + MIN_TOUCH_SIZE + spacing.md
+      hasSheet && sheetTop.get() < controlsBottom + MAP_BUTTON_HEIGHT
         ? 'none'
         : 'flex',
   }));

@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
@@ -14,6 +13,7 @@ import { CenterPin } from './center-pin';
 import { LocateButton } from './locate-button';
 import { MapHeader } from './map-header';
 import { MapLayout } from './map-layout';
+import { PickerSummary } from './picker-summary';
 
 interface PointPickerProps {
   readonly title: string;
@@ -52,14 +52,14 @@ export function PointPicker({
       centerPin={<CenterPin />}
       footer={
         <>
-          <AppText variant="rowTitle" maxScale={1.4} aria-live="polite">
-            {nearestStop
-              ? t.nearStop(nearestStop.name[language])
-              : t.noStopNearPin}
-          </AppText>
-          <AppText variant="secondary" maxScale={1.4}>
-            {t.movePin}
-          </AppText>
+          <PickerSummary
+            title={
+              nearestStop
+                ? t.nearStop(nearestStop.name[language])
+                : t.noStopNearPin
+            }
+            detail={t.movePin}
+          />
           <Button label={t.usePoint} onPress={() => onPick(point)} />
         </>
       }

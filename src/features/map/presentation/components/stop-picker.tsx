@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import type { StopRoute } from '@/features/arrivals/domain/stop-routes';
 import type { StopGroup } from '@/features/catalog/domain/models';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 
@@ -14,6 +14,7 @@ import { useStopRoutes } from '../use-stop-routes';
 import { LocateButton } from './locate-button';
 import { MapHeader } from './map-header';
 import { MapLayout } from './map-layout';
+import { PickerSummary } from './picker-summary';
 
 const MAX_ROUTE_NUMBER_COUNT = 8;
 
@@ -24,29 +25,13 @@ interface StopPickerProps {
   readonly onBack: () => void;
 }
 
-/** The stop's name and the routes that tell it from its neighbours. */
-function StopSummary({
-  stopGroup,
-}: {
-  readonly stopGroup: StopGroup;
-}): ReactNode {
-  const language = useLanguage();
-  const stopRoutes = useStopRoutes(stopGroup);
+/** Lists the routes that tell a stop from its neighbours: "1 · 1A · +3". */
+function formatRouteNumbers(stopRoutes: readonly StopRoute[]): string {
   const numbers = [...new Set(stopRoutes.map(({ route }) => route.number))];
   const hiddenCount = numbers.length - MAX_ROUTE_NUMBER_COUNT;
-  return (
-    <>
-      <AppText variant="section" maxScale={1.4} aria-live="polite">
-        {stopGroup.name[language]}
-      </AppText>
-      {numbers.length > 0 && (
-        <AppText variant="secondary" maxScale={1.4}>
-          {numbers.slice(0, MAX_ROUTE_NUMBER_COUNT).join(' · ')}
-          {hiddenCount > 0 && ` · +${hiddenCount}`}
-        </AppText>
-      )}
-    </>
-  );
+  const labels = numbers.slice(0, MAX_ROUTE_NUMBER_COUNT);
+  if (hiddenCount > 0) labels.push(`+${hiddenCount}`);
+  return labels.join(' · ');
 }
 
 /** A whole screen on which the rider taps a stop and confirms it. */
@@ -57,9 +42,11 @@ export function StopPicker({
   onBack,
 }: StopPickerProps): ReactNode {
   const t = useMessages(mapMessages);
+  const language = useLanguage();
   const catalog = useCatalog();
   const { focus, position, locateRider } = useLocatableFocus(initialCenter);
   const [stopGroup, setStopGroup] = useState<StopGroup>();
+  const stopRoutes = useStopRoutes(stopGroup);
 
   return (
     <MapLayout
@@ -74,13 +61,10 @@ export function StopPicker({
       mapButton={<LocateButton onPress={locateRider} />}
       footer={
         <>
-          {stopGroup ? (
-            <StopSummary stopGroup={stopGroup} />
-          ) : (
-            <AppText variant="rowTitle" maxScale={1.4}>
-              {t.tapStopToChoose}
-            </AppText>
-          )}
+          <PickerSummary
+            title={stopGroup?.name[language] ?? t.tapStopToChoose}
+            detail={formatRouteNumbers(stopRoutes)}
+          />
           <Button
             label={t.chooseStop}
             isDisabled={!stopGroup}

@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Coordinates } from '@/core/geo/coordinates';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
@@ -42,7 +41,6 @@ function LoadedMap({
   const { MapRenderer } = useMapServices();
   const language = useLanguage();
   const { isDark, fontScale } = useTheme();
-  const isMotionReduced = useReducedMotion();
 
   const basemap = useMemo(
     () => ({ ...files, isDark, language, fontScale }),
@@ -61,7 +59,6 @@ function LoadedMap({
       mapStyle={mapStyle}
       overlays={overlays}
       camera={camera}
-      isAnimated={!isMotionReduced}
       onPress={(point, features) =>
         onPress?.(point, findPressedMarker(point, features))
       }

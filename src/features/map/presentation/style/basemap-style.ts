@@ -1,12 +1,11 @@
 import type { StyleSpecification } from '@maplibre/maplibre-react-native';
-import type { Polygon } from 'geojson';
 
 import type { Language } from '@/core/i18n/language';
 
-import seaPolygon from '../../../../../assets/map/sea.json';
 import type { BasemapFiles } from '../../domain/basemap-files';
 import { createLabelLayers } from './label-layers';
 import { getMapPalette } from './map-palette';
+import { SEA_FEATURES } from './sea';
 import { createTerrainLayers, TILE_SOURCE_ID } from './terrain-layers';
 
 export interface BasemapOptions extends BasemapFiles {
@@ -33,7 +32,7 @@ export function createBasemapStyle({
     version: 8,
     ...(hasGlyphs && { glyphs: glyphsUrl }),
     sources: {
-      sea: { type: 'geojson', data: seaPolygon as Polygon },
+      sea: { type: 'geojson', data: SEA_FEATURES },
       ...(hasTiles && { [TILE_SOURCE_ID]: { type: 'vector', url: tilesUrl } }),
     },
     layers: [

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 import { EtaChips } from '@/features/arrivals/presentation/components/eta-chips';
 import { useUpcomingEtas } from '@/features/arrivals/presentation/use-arrival-display';
@@ -13,6 +14,7 @@ import { useArrivals } from '@/features/arrivals/presentation/use-arrivals';
 import type { StopVisit } from '@/features/catalog/domain/models';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { getStopName } from '@/features/catalog/presentation/catalog-labels';
+import { catalogMessages } from '@/features/catalog/presentation/i18n';
 
 import { routeDetailMessages } from '../../i18n';
 import { useStopFacts } from '../../use-stop-facts';
@@ -23,6 +25,7 @@ const CHIP_SIZES = ['medium', 'small', 'small'] as const;
 interface SelectedStopProps {
   readonly visit: StopVisit;
   readonly routeVisits: readonly StopVisit[];
+  readonly destination: string;
   readonly onSelect: (stopIndex: number) => void;
 }
 
@@ -30,27 +33,39 @@ interface SelectedStopProps {
 export function SelectedStop({
   visit,
   routeVisits,
+  destination,
   onSelect,
 }: SelectedStopProps): ReactNode {
   const t = useMessages(routeMapMessages);
   const { lastStop } = useMessages(routeDetailMessages);
+  const { toDestination } = useMessages(catalogMessages);
+  const { isLargeText } = useTheme();
   const { stopIndex, stopId } = visit;
   const name = getStopName(useCatalog().getStop(stopId), useLanguage());
   const arrivals = useArrivals(visit, { scope: 'route' });
   const hasEtas = useUpcomingEtas(arrivals).length > 0;
   const facts = useStopFacts(routeVisits.slice(0, stopIndex + 1));
   const isLast = stopIndex === routeVisits.length - 1;
+  const nameText = (
+    <AppText
+      role="heading"
+      aria-live="polite"
+      variant="section"
+      weight={700}
+      maxScale={1.4}
+    >
+      {name}
+    </AppText>
+  );
 
   return (
     <View style={styles.column}>
       <View style={styles.header}>
-        <View accessible aria-live="polite" style={styles.title}>
+        <View style={styles.title}>
           <AppText variant="secondary" maxScale={1.4}>
             {t.stopPosition(stopIndex + 1, routeVisits.length)}
           </AppText>
-          <AppText variant="section" weight={700} maxScale={1.3}>
-            {name}
-          </AppText>
+          {!isLargeText && nameText}
         </View>
         <IconButton
           variant="track"
@@ -67,18 +82,24 @@ export function SelectedStop({
           onPress={() => onSelect(stopIndex + 1)}
         />
       </View>
+      {isLargeText && nameText}
       {isLast && !hasEtas ? (
         <AppText variant="secondary">{lastStop}</AppText>
       ) : (
         <EtaChips arrivals={arrivals} target={visit} sizes={CHIP_SIZES} />
       )}
-      {facts !== '' && <AppText variant="secondary">{facts}</AppText>}
+      <View>
+        <AppText variant="rowTitle" weight={500}>
+          {toDestination(destination)}
+        </AppText>
+        {facts !== '' && <AppText variant="secondary">{facts}</AppText>}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.md },
+  column: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, alignSelf: 'center' },
 });

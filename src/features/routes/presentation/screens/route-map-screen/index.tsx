@@ -12,7 +12,7 @@ import { spacing } from '@/core/theme/tokens';
 import type { Route } from '@/features/catalog/domain/models';
 import { getRoutePath } from '@/features/catalog/domain/route-geometry';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
-import { catalogMessages } from '@/features/catalog/presentation/i18n';
+import { formatOperators } from '@/features/catalog/presentation/catalog-labels';
 import { useLocationStore } from '@/features/location/presentation/location-context';
 import type { MapFocus } from '@/features/map/domain/map-scene';
 import { createRouteLine } from '@/features/map/domain/route-line';
@@ -41,11 +41,11 @@ function RouteMap({
   readonly stopIndex: number;
 }): ReactNode {
   const t = useMessages(routeMapMessages);
-  const { toDestination } = useMessages(catalogMessages);
   const language = useLanguage();
   const { isLargeText } = useTheme();
   const catalog = useCatalog();
   const position = useLocationStore((state) => state.position);
+  const operatorIds = catalog.getRouteGroup(route.id)?.operatorIds ?? [];
   const [requestedIndex, setRequestedIndex] = useState(stopIndex);
   const [focus, setFocus] = useState<MapFocus>();
 
@@ -89,7 +89,7 @@ function RouteMap({
       }}
       controls={
         <MapHeader
-          title={`${route.number} · ${toDestination(route.destName[language])}`}
+          title={`${formatOperators(operatorIds, language)} ${route.number}`}
           onBack={navigateBack}
         />
       }
@@ -108,6 +108,7 @@ function RouteMap({
           <SelectedStop
             visit={visit}
             routeVisits={visits}
+            destination={route.destName[language]}
             onSelect={stepToStop}
           />
         )}
