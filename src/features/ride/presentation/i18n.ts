@@ -19,10 +19,12 @@ export const rideMessages = defineMessages({
     changeTo: (route: string) => `Change to ${route}`,
     arrived: 'You’ve arrived',
     stopped: 'Ride stopped',
+    offRouteTitle: 'You seem to be off the route',
+    offRouteMessage: 'The bus may be on a diversion. Check its route number.',
     openRide: 'Opens your ride',
     replaceTitle: 'Stop your current ride?',
-    replaceMessage: (route: string, stop: string) =>
-      `You’re on route ${route} to ${stop}. A new ride ends its prompts.`,
+    replaceMessage: (route: string) =>
+      `A new ride ends the prompts for route ${route}.`,
     startNewRide: 'Start new ride',
     keepRide: 'Keep current ride',
     alertUnavailable:
@@ -44,10 +46,11 @@ export const rideMessages = defineMessages({
     changeTo: (route) => `轉乘 ${route}`,
     arrived: '已到達',
     stopped: '行程已結束',
+    offRouteTitle: '你似乎偏離了路線',
+    offRouteMessage: '巴士可能正在改道，請確認路線號碼。',
     openRide: '開啟目前行程',
     replaceTitle: '結束目前的行程？',
-    replaceMessage: (route, stop) =>
-      `你正乘搭 ${route} 前往${stop}。開始新行程後，原有的落車提示會停止。`,
+    replaceMessage: (route) => `開始新行程後，${route} 的落車提示會停止。`,
     startNewRide: '開始新行程',
     keepRide: '繼續目前行程',
     alertUnavailable: '這個車站不能設定落車提示，請選擇之後的車站。',
@@ -68,10 +71,11 @@ export const rideMessages = defineMessages({
     changeTo: (route) => `换乘 ${route}`,
     arrived: '已到达',
     stopped: '行程已结束',
+    offRouteTitle: '你似乎偏离了路线',
+    offRouteMessage: '车辆可能正在绕行，请确认线路号码。',
     openRide: '打开当前行程',
     replaceTitle: '结束当前行程？',
-    replaceMessage: (route, stop) =>
-      `你正乘坐 ${route} 前往${stop}。开始新行程后，原有的下车提醒将停止。`,
+    replaceMessage: (route) => `开始新行程后，${route} 的下车提醒将停止。`,
     startNewRide: '开始新行程',
     keepRide: '继续当前行程',
     alertUnavailable: '该车站无法设置下车提醒，请选择之后的车站。',

@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import RouteOff from 'lucide-react-native/icons/route-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
@@ -9,7 +10,7 @@ import type { Language } from '@/core/i18n/language';
 import type { ColorPair, Colors } from '@/core/theme/colors';
 import { MINUTE_MS } from '@/core/time/durations';
 
-import { hasPromptFired } from '../domain/ride-session';
+import { hasPromptFired, isRideActive } from '../domain/ride-session';
 import { rideMessages } from './i18n';
 import {
   formatGetOffCall,
@@ -71,7 +72,7 @@ function getTransferAlert(
   if (status.hasPassedTransferStop) return createPassedAlert(t, stop);
   const transferMs = session.elapsedMs - session.legState.startElapsedMs;
   return transferMs < TRANSFER_ALERT_MS
-    ? { tone: 'warning', glyph: BellRing, title: t.changeHere }
+    ? { tone: 'warning', glyph: BellRing, title: t.changeHere, message: stop }
     : null;
 }
 
@@ -79,8 +80,17 @@ function getTransferAlert(
 export function getRideAlert(ride: Ride, language: Language): RideAlert | null {
   const { session, status } = ride;
   const t = getWrittenWording(language);
-  const { arrived, stopped } = rideMessages[language];
+  const { arrived, stopped, offRouteTitle, offRouteMessage } =
+    rideMessages[language];
   const stop = t.formatName(status.leg.alightStop.name);
+  if (isRideActive(session) && status.positionSource === 'offRoute') {
+    return {
+      tone: 'danger',
+      glyph: RouteOff,
+      title: offRouteTitle,
+      message: offRouteMessage,
+    };
+  }
   switch (status.phase) {
     case 'waiting':
       return null;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Dialog } from '@/core/components/dialog';
-import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
 
 import { rideMessages } from '../i18n';
@@ -11,7 +11,6 @@ import { useRideStore } from '../ride-context';
 /** Asks before a requested ride replaces the running one. */
 export function ReplaceRideDialog(): ReactNode {
   const t = useMessages(rideMessages);
-  const language = useLanguage();
   const currentLeg = useRideStore(
     ({ pendingRequest, ride }) => pendingRequest && ride?.status.leg
   );
@@ -27,10 +26,7 @@ export function ReplaceRideDialog(): ReactNode {
   return (
     <Dialog
       title={t.replaceTitle}
-      message={t.replaceMessage(
-        currentLeg.routeNumber,
-        currentLeg.alightStop.name[language]
-      )}
+      message={t.replaceMessage(currentLeg.routeNumber)}
       actions={[
         { label: t.startNewRide, variant: 'filled', onPress: replaceRide },
         { label: t.keepRide, onPress: cancelRequest },

@@ -66,7 +66,12 @@ export function RideBar(): ReactNode {
         style={styles.bar}
       >
         <Icon glyph={content.glyph} color={text} />
-        <AppText variant="rowTitle" color={text} style={styles.title}>
+        <AppText
+          variant="rowTitle"
+          maxScale={1.5}
+          color={text}
+          style={styles.title}
+        >
           {content.title}
         </AppText>
         <Icon glyph={ChevronRight} color={text} />

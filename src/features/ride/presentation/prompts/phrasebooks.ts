@@ -78,7 +78,8 @@ const english: Phrasebook = {
   takeRouteFrom: (stop, route) => `Then take route ${route} from ${stop}`,
   nextBusIn: (minutes) =>
     `The next one is in about ${formatEnglishCount(minutes, 'minute')}`,
-  expiryReason: 'Prompts and location updates stop after 3 hours',
+  expiryReason:
+    'It ran for 3 hours, so prompts and location updates have stopped',
 };
 
 const traditionalChinese: Phrasebook = {

@@ -1,12 +1,12 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useMemo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Banner } from '@/core/components/banner';
 import { ButtonRow } from '@/core/components/button-row';
-import { Divider } from '@/core/components/card';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { useTheme } from '@/core/theme/theme';
+import { spacing } from '@/core/theme/tokens';
 import { EtaChips } from '@/features/arrivals/presentation/components/eta-chips';
 import { useArrivals } from '@/features/arrivals/presentation/use-arrivals';
 import { getLegTarget } from '@/features/journeys/domain/journey-leg';
@@ -59,6 +59,7 @@ interface BoardingProps {
 export function Boarding({ ride, onChooseStop }: BoardingProps): ReactNode {
   const t = useMessages(activeRideMessages);
   const { findingBus } = useMessages(rideMessages);
+  const { colors } = useTheme();
   const hasLocation = useRideStore((state) => state.locationError === null);
   const correctProgress = useRideStore((state) => state.correctProgress);
   const chooseAction = { label: t.chooseStop, onPress: onChooseStop };
@@ -70,12 +71,16 @@ export function Boarding({ ride, onChooseStop }: BoardingProps): ReactNode {
   if (ride.session.journeyId === null) {
     return (
       hasLocation && (
-        <Banner
-          glyph={LocateFixed}
-          title={findingBus}
-          message={t.autoStart}
-          actions={[chooseAction]}
-        />
+        <>
+          <View style={styles.search}>
+            <ActivityIndicator aria-hidden color={colors.accent} />
+            <AppText variant="cardTitle" maxScale={1.6} style={styles.title}>
+              {findingBus}
+            </AppText>
+          </View>
+          <AppText variant="secondary">{t.autoStart}</AppText>
+          <ButtonRow actions={[chooseAction]} />
+        </>
       )
     );
   }
@@ -84,7 +89,11 @@ export function Boarding({ ride, onChooseStop }: BoardingProps): ReactNode {
       <BoardStop status={ride.status} />
       {hasLocation && <AppText variant="secondary">{t.autoStart}</AppText>}
       <ButtonRow actions={[hasLocation ? boardAction : chooseAction]} />
-      <Divider />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
@@ -21,10 +20,10 @@ import { rideMessages } from '../../i18n';
 import { useRideStore } from '../../ride-context';
 import { activeRideMessages } from './_i18n';
 
-/** Explains why the position is not from a fix, if it is not. */
-export function PositionBanner({
-  positionSource,
-}: Pick<RideStatus, 'positionSource'>): ReactNode {
+type ConditionBannersProps = Pick<RideStatus, 'positionSource'>;
+
+/** Explains why the position is an estimate, if it is one. */
+function PositionBanner({ positionSource }: ConditionBannersProps): ReactNode {
   const t = useMessages(activeRideMessages);
   const { openSystemSettings } = useCore();
   const enableLocation = useEnableLocation();
@@ -40,7 +39,7 @@ export function PositionBanner({
           locationError === 'imprecise' ? t.impreciseTitle : t.locationOffTitle
         }
         message={t.locationOffMessage}
-        actions={[{ label: t.turnOn, onPress }]}
+        actions={[{ label: t.turnOn, variant: 'plain', onPress }]}
       />
     );
   }
@@ -53,15 +52,6 @@ export function PositionBanner({
           message={t.signalLostMessage}
         />
       );
-    case 'offRoute':
-      return (
-        <Banner
-          glyph={RouteOff}
-          tone="danger"
-          title={t.offRouteTitle}
-          message={t.offRouteMessage}
-        />
-      );
     case 'manual':
       return (
         <Banner glyph={Clock} title={t.manualTitle} message={t.manualMessage} />
@@ -71,8 +61,10 @@ export function PositionBanner({
   }
 }
 
-/** Says which of speech and notifications cannot reach the rider. */
-export function PromptChannelBanners(): ReactNode {
+/** Says which of location, speech and notifications is not working. */
+export function ConditionBanners({
+  positionSource,
+}: ConditionBannersProps): ReactNode {
   const t = useMessages(activeRideMessages);
   const common = useMessages(commonMessages);
   const { speechErrors } = useMessages(rideMessages);
@@ -82,6 +74,7 @@ export function PromptChannelBanners(): ReactNode {
   const canNotify = useRideStore((state) => state.canNotify);
   return (
     <>
+      <PositionBanner positionSource={positionSource} />
       {voiceOn && speechError && (
         <Banner
           glyph={VolumeX}
@@ -90,6 +83,7 @@ export function PromptChannelBanners(): ReactNode {
           actions={[
             {
               label: t.appSettings,
+              variant: 'plain',
               onPress: () => router.navigate(hrefs.settings),
             },
           ]}
@@ -101,7 +95,11 @@ export function PromptChannelBanners(): ReactNode {
           title={t.notificationsOffTitle}
           message={t.notificationsOffMessage}
           actions={[
-            { label: common.openSettings, onPress: openSystemSettings },
+            {
+              label: common.openSettings,
+              variant: 'plain',
+              onPress: openSystemSettings,
+            },
           ]}
         />
       )}

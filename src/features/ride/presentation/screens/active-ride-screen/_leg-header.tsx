@@ -21,21 +21,25 @@ export function LegHeader({ leg, legCount }: LegHeaderProps): ReactNode {
   const { toDestination } = useMessages(catalogMessages);
   const language = useLanguage();
   const { isLargeText } = useTheme();
+  const destination = (
+    <AppText
+      variant="rowTitle"
+      maxScale={1.4}
+      style={isLargeText ? styles.ownLine : styles.inline}
+    >
+      {toDestination(leg.routeDestName[language])}
+    </AppText>
+  );
   return (
     <View accessible role="heading" style={styles.header}>
       <LegBadge leg={leg} />
-      <AppText variant="rowTitle" maxScale={1.4} style={styles.destination}>
-        {toDestination(leg.routeDestName[language])}
-      </AppText>
+      {!isLargeText && destination}
       {legCount > 1 && (
-        <AppText
-          variant="secondary"
-          maxScale={1.4}
-          style={isLargeText && styles.ownLine}
-        >
+        <AppText variant="secondary" maxScale={1.4}>
           {t.legPosition(leg.index + 1, legCount)}
         </AppText>
       )}
+      {isLargeText && destination}
     </View>
   );
 }
@@ -46,7 +50,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
-  destination: { flex: 1 },
+  inline: { flex: 1 },
   ownLine: { width: '100%' },
 });

@@ -22,16 +22,18 @@ interface OutcomeProps {
 
 /** How the ride ended. */
 export function Outcome({ ride }: OutcomeProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const alert = getRideAlert(ride, useLanguage());
   if (!alert) return null;
 
   const { fill, text } = getAlertColors(colors, alert.tone);
   return (
     <View accessible aria-live="polite" style={styles.outcome}>
-      <View style={[styles.disc, { backgroundColor: fill }]}>
-        <Icon glyph={alert.glyph} size={34} color={text} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.disc, { backgroundColor: fill }]}>
+          <Icon glyph={alert.glyph} size={34} color={text} />
+        </View>
+      )}
       <AppText
         role="heading"
         variant="cardTitle"

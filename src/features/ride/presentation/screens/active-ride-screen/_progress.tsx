@@ -51,7 +51,8 @@ export function Progress({ ride }: ProgressProps): ReactNode {
   const { colors, isLargeText } = useTheme();
 
   const count = status.remainingStopCount;
-  const isEstimated = status.positionSource !== 'location';
+  const source = status.positionSource;
+  const tagText = source && source !== 'location' ? t.sourceTags[source] : null;
   const distance = common.distance(status.remainingMeters);
   const minutes = common.minutes(
     Math.max(1, Math.round(status.remainingMinutes))
@@ -60,7 +61,7 @@ export function Progress({ ride }: ProgressProps): ReactNode {
     session.updatedAtMs + status.remainingMinutes * MINUTE_MS
   );
   const spokenLabel = [
-    ...(isEstimated ? [t.estimated] : []),
+    ...(tagText === null ? [] : [tagText]),
     `${t.countPrefix} ${count} ${t.countSuffix(count)}`.trim(),
     distance,
     t.describeArrival(minutes, arrivalTime),
@@ -68,16 +69,21 @@ export function Progress({ ride }: ProgressProps): ReactNode {
 
   return (
     <View style={styles.progress}>
+      {tagText !== null && (
+        <View
+          aria-hidden
+          style={[styles.tag, { backgroundColor: colors.stale.fill }]}
+        >
+          <AppText variant="caption" color={colors.stale.text}>
+            {tagText}
+          </AppText>
+        </View>
+      )}
       <View accessible aria-label={spokenLabel} style={styles.figures}>
         <View style={styles.count}>
           {t.countPrefix !== '' && (
             <AppText variant="section" maxScale={1.4}>
               {t.countPrefix}
-            </AppText>
-          )}
-          {isEstimated && (
-            <AppText variant="screenTitle" weight={500} maxScale={1.3}>
-              ≈
             </AppText>
           )}
           <AppText
@@ -129,6 +135,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: 6,
+  },
+  tag: {
+    alignSelf: 'flex-start',
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.badge,
   },
   shrinking: { flexShrink: 1 },
   remainder: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: spacing.xs },

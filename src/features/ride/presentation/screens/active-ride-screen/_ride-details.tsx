@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/core/components/banner';
+import { Divider } from '@/core/components/card';
 import { useLanguage } from '@/core/i18n/use-messages';
+import { useTheme } from '@/core/theme/theme';
 
 import { getRideAlert } from '../../ride-alert';
 import type { Ride } from '../../ride-store';
 import { AlightStop } from './_alight-stop';
 import { Boarding } from './_boarding';
-import { PositionBanner, PromptChannelBanners } from './_condition-banners';
+import { ConditionBanners } from './_condition-banners';
 import { LegHeader } from './_leg-header';
 import { Progress } from './_progress';
 import { StopTimeline } from './_stop-timeline';
@@ -24,9 +26,13 @@ export function RideDetails({
 }: RideDetailsProps): ReactNode {
   const { session, status } = ride;
   const alert = getRideAlert(ride, useLanguage());
+  const header = <LegHeader leg={status.leg} legCount={session.legs.length} />;
+  // With large text, a prompt and the count come before the route.
+  const isHeaderLowered =
+    useTheme().isLargeText && (alert !== null || session.state !== 'idle');
   return (
     <>
-      <LegHeader leg={status.leg} legCount={session.legs.length} />
+      {!isHeaderLowered && header}
       {alert && (
         <Banner
           {...alert}
@@ -34,19 +40,25 @@ export function RideDetails({
         />
       )}
       {session.state === 'idle' ? (
-        <Boarding ride={ride} onChooseStop={onChooseStop} />
+        <>
+          {isHeaderLowered && header}
+          <Boarding ride={ride} onChooseStop={onChooseStop} />
+          <ConditionBanners positionSource={status.positionSource} />
+          <Divider />
+          <AlightStop leg={status.leg} nextLeg={status.nextLeg} />
+        </>
       ) : (
-        <Progress ride={ride} />
-      )}
-      <PositionBanner positionSource={status.positionSource} />
-      <AlightStop leg={status.leg} nextLeg={status.nextLeg} />
-      <PromptChannelBanners />
-      {session.state !== 'idle' && status.remainingStopCount > 1 && (
-        <StopTimeline
-          stops={status.stops}
-          remainingStopCount={status.remainingStopCount}
-          legIndex={session.legIndex}
-        />
+        <>
+          <Progress ride={ride} />
+          <AlightStop leg={status.leg} nextLeg={status.nextLeg} />
+          {isHeaderLowered && header}
+          <ConditionBanners positionSource={status.positionSource} />
+          <StopTimeline
+            stops={status.stops}
+            remainingStopCount={status.remainingStopCount}
+            legIndex={session.legIndex}
+          />
+        </>
       )}
     </>
   );

@@ -14,18 +14,22 @@ import { isRideActive } from '../../../domain/ride-session';
 import { useRideStore } from '../../ride-context';
 import type { Ride } from '../../ride-store';
 import { activeRideMessages } from './_i18n';
+import { ManualControls } from './_manual-controls';
 import { MuteButton } from './_mute-button';
 import { NoRide } from './_no-ride';
 import { Outcome, OutcomeFooter } from './_outcome';
 import { RideDetails } from './_ride-details';
-import { RideFooter } from './_ride-footer';
 import { StartStopDialog } from './_start-stop-dialog';
+import { StopRideButton } from './_stop-ride-button';
 import { useRideScene } from './_use-ride-scene';
 
+/** The share of the screen that shows a state's main facts without a drag. */
 const SHEET_RATIOS = {
-  running: { regular: 0.6, large: 0.76 },
-  ended: { regular: 0.42, large: 0.66 },
-} as const;
+  ended: 0.42,
+  located: 0.6,
+  manual: 0.7,
+  largeText: 0.78,
+};
 
 function RideView({ ride }: { readonly ride: Ride }): ReactNode {
   const t = useMessages(activeRideMessages);
@@ -33,14 +37,19 @@ function RideView({ ride }: { readonly ride: Ride }): ReactNode {
   const scene = useRideScene(ride);
   const [isChoosingStop, setIsChoosingStop] = useState(false);
   const isRunning = isRideActive(ride.session);
-  const sheetRatios = SHEET_RATIOS[isRunning ? 'running' : 'ended'];
+  const hasLocation = useRideStore((state) => state.locationError === null);
+  const { positionSource } = ride.status;
+  const isManual =
+    !hasLocation || (positionSource ?? 'location') !== 'location';
+  const runningKind = isManual ? 'manual' : 'located';
+  const sheetKind = isRunning ? runningKind : 'ended';
   const chooseStop = (): void => setIsChoosingStop(true);
 
   return (
     <>
       <MapLayout
         {...scene}
-        sheetRatio={isLargeText ? sheetRatios.large : sheetRatios.regular}
+        sheetRatio={SHEET_RATIOS[isLargeText ? 'largeText' : sheetKind]}
         controls={
           <>
             <IconButton
@@ -54,7 +63,12 @@ function RideView({ ride }: { readonly ride: Ride }): ReactNode {
         }
         footer={
           isRunning ? (
-            <RideFooter ride={ride} onChooseStop={chooseStop} />
+            <>
+              {isManual && (
+                <ManualControls ride={ride} onChooseStop={chooseStop} />
+              )}
+              <StopRideButton />
+            </>
           ) : (
             <OutcomeFooter ride={ride} />
           )

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,6 @@ import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { useCore } from '@/core/core-context';
 import { useMessages } from '@/core/i18n/use-messages';
-import { navigateBack } from '@/core/navigation/navigate-back';
 import { spacing } from '@/core/theme/tokens';
 
 import { useRideStore } from '../../ride-context';
@@ -19,13 +17,16 @@ import { activeRideMessages } from './_i18n';
 /** Large enough to hit on a moving bus. */
 const NEXT_STOP_BUTTON_HEIGHT = 68;
 
-interface RideFooterProps {
+interface ManualControlsProps {
   readonly ride: Ride;
   readonly onChooseStop: () => void;
 }
 
 /** The buttons that stand in for location. */
-function ManualControls({ ride, onChooseStop }: RideFooterProps): ReactNode {
+export function ManualControls({
+  ride,
+  onChooseStop,
+}: ManualControlsProps): ReactNode {
   const { session, status } = ride;
   const t = useMessages(activeRideMessages);
   const { haptics } = useCore();
@@ -60,31 +61,6 @@ function ManualControls({ ride, onChooseStop }: RideFooterProps): ReactNode {
         style={styles.nextStop}
       />
     </View>
-  );
-}
-
-export function RideFooter(props: RideFooterProps): ReactNode {
-  const t = useMessages(activeRideMessages);
-  const hasLocation = useRideStore((state) => state.locationError === null);
-  const stopRide = useRideStore((state) => state.stopRide);
-  const { positionSource } = props.ride.status;
-  const isEstimated = positionSource !== null && positionSource !== 'location';
-
-  function stopAndLeave(): void {
-    void stopRide();
-    navigateBack();
-  }
-
-  return (
-    <>
-      {(isEstimated || !hasLocation) && <ManualControls {...props} />}
-      <Button
-        variant="tinted"
-        glyph={Square}
-        label={t.stopRide}
-        onPress={stopAndLeave}
-      />
-    </>
   );
 }
 
