@@ -48,6 +48,7 @@ export async function configureStores(
       ...stores,
       rideLocationProvider: fakes.rideLocationProvider,
       speedMultiplier: scenario.rideSpeedMultiplier,
+      incident: scenario.rideIncident,
       onMove: fakes.locationProvider.moveTo,
     });
   }

@@ -43,8 +43,6 @@ async function startDevApp(): Promise<void> {
       scenario.tiles ? undefined : loadGeneratedFile(TILE_ARCHIVE_FILE_NAME)
     ),
   });
-  // For the debugger's console and the e2e tests.
-  Object.assign(globalThis, { yaulok: { stores, fakes } });
   await configureStores(scenario, fakes, stores);
   host.watchScenarios?.((nextScenario) => {
     configureFakes(nextScenario, fakes);

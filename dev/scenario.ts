@@ -3,6 +3,7 @@ import { type InferType, number, object, string } from 'yup';
 import { LANGUAGES } from '@/core/i18n/language';
 
 import { FEED_MODES } from './eta-feeds.fake';
+import { RIDE_INCIDENTS } from './ride-simulation';
 
 const scenarioSchema = object({
   lat: number().min(-90).max(90),
@@ -13,6 +14,7 @@ const scenarioSchema = object({
   fontScale: number().min(0.8).max(3),
   journeys: string().oneOf(['sample'] as const),
   rideSpeedMultiplier: number().positive(),
+  rideIncident: string().oneOf(RIDE_INCIDENTS),
   network: string().oneOf(['sample'] as const),
   tiles: string().oneOf(['none'] as const),
   onboarding: string().oneOf(['skip'] as const),

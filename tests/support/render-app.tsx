@@ -1,5 +1,7 @@
 import { act, renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { AppProviders } from '@/composition/app-providers';
 import { createStores } from '@/composition/create-stores';
@@ -26,7 +28,8 @@ export function advanceTime(durationMs) {
  * Starts the stores and renders every route on fake timers. A second call with
  * the same `dependencies` is a restart of the app: storage remains.
  *
- * `prepare({ stores, dependencies })` runs before the first render.
+ * `prepare({ stores, dependencies })` runs before the first screen shows.
+ * `onRender` is the callback of a React profiler around the whole app.
  */
 export async function renderApp({
   initialUrl = '/',
@@ -35,6 +38,7 @@ export async function renderApp({
   fontScale = 1,
   isOnboarded = true,
   prepare = undefined,
+  onRender = () => undefined,
 } = {}) {
   stopRunningApp?.();
   jest.useFakeTimers({ now: nowMs });
@@ -42,26 +46,32 @@ export async function renderApp({
   Dimensions.set({ window, screen: window });
 
   const stores = createStores(dependencies);
-  const stopStores = await startStores(stores);
-  if (isOnboarded) {
-    await stores.settingsStore
-      .getState()
-      .updateSettings({ locationAsked: true });
-  }
-  await prepare?.({ stores, dependencies });
-
-  const view = renderRouter('./src/app', {
-    initialUrl,
-    wrapper: ({ children }) => (
+  const readyStore = createStore(() => false);
+  function Wrapper({ children }) {
+    return (
       <AppProviders dependencies={dependencies} stores={stores}>
-        {children}
+        <Profiler id="app" onRender={onRender}>
+          {useStore(readyStore) && children}
+        </Profiler>
       </AppProviders>
-    ),
+    );
+  }
+  // renderRouter discards pending timers, so the stores start after it.
+  const view = renderRouter('./src/app', { initialUrl, wrapper: Wrapper });
+  await act(async () => {
+    const stopStores = await startStores(stores);
+    stopRunningApp = () => {
+      view.unmount();
+      stopStores();
+    };
+    if (isOnboarded) {
+      await stores.settingsStore
+        .getState()
+        .updateSettings({ locationAsked: true });
+    }
+    await prepare?.({ stores, dependencies });
+    readyStore.setState(true);
   });
-  stopRunningApp = () => {
-    view.unmount();
-    stopStores();
-  };
   await advanceTime(0);
   return { stores, dependencies, getPathname: view.getPathname.bind(view) };
 }

@@ -27,5 +27,6 @@ export const MAX_FONT_SCALE = 2;
 
 export const CARD_SHADOW =
   '0px 1px 2px rgba(16, 20, 27, 0.06), 0px 8px 24px rgba(16, 20, 27, 0.04)';
+/** The light ring shows only on a dark ground, where a shadow does not. */
 export const FLOATING_SHADOW =
-  '0px 1px 3px rgba(16, 20, 27, 0.14), 0px 8px 24px rgba(16, 20, 27, 0.1)';
+  '0px 0px 0px 1px rgba(255, 255, 255, 0.16), 0px 1px 3px rgba(16, 20, 27, 0.14), 0px 8px 24px rgba(16, 20, 27, 0.1)';

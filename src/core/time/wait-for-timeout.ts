@@ -1,3 +1,0 @@
-export function waitForTimeout(timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, timeoutMs));
-}
