@@ -40,10 +40,12 @@ export function advanceRide(
   const movedSession = applyEvent(session, event, path);
   const outcome = findLegOutcome(movedSession, path);
   const update = announceDuePrompt(movedSession, path, context.thresholds);
-  // While the stop is still ahead, the call to get off comes before "arrived".
-  const isStopAhead =
-    update.prompt?.kind === 'distance' && update.prompt.distanceMeters > 0;
-  return outcome && !isStopAhead ? completeLeg(movedSession, outcome) : update;
+  // The call to get off precedes "arrived", which then waits for the next event.
+  const isArrivalDeferred =
+    outcome === 'arrived' && update.prompt?.kind === 'distance';
+  return outcome && !isArrivalDeferred
+    ? completeLeg(movedSession, outcome)
+    : update;
 }
 
 function applyEvent(

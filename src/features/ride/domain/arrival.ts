@@ -13,7 +13,7 @@ import { createLegState, createUpdate, getCurrentLeg } from './ride-session';
 const ARRIVAL_METERS = 50;
 
 /** First seen this far beyond the stop, the bus has passed it. */
-const PASSED_METERS = 150;
+const PASSED_METERS = 100;
 
 /** Within this distance, a dwell or a lasting loss of signal is an arrival. */
 const FINAL_APPROACH_METERS = 300;

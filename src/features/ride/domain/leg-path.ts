@@ -5,7 +5,12 @@ import {
 } from '@/core/geo/coordinates';
 import type { LocalizedText } from '@/core/i18n/language';
 import type { Catalog } from '@/features/catalog/domain/catalog';
-import { createPolyline } from '@/features/catalog/domain/polyline';
+import {
+  createPolyline,
+  getPositionAtOffset,
+  type Polyline,
+  slicePolyline,
+} from '@/features/catalog/domain/polyline';
 import {
   getRoutePath,
   type RoutePath,
@@ -36,17 +41,19 @@ export interface PathSegment {
 }
 
 /**
- * The path of a leg's whole route, with offsets measured from the board stop:
- * they are negative before it and exceed `lengthMeters` after the alight stop.
+ * The route from the board stop on, with offsets measured from that stop. It
+ * continues past the alight stop, so that a bus that passes it is still found.
  */
-export interface LegPath {
-  readonly routePath: RoutePath;
-  /** The board stop's offset in `routePath`. */
-  readonly boardOffsetMeters: number;
+export interface LegPath extends Polyline {
+  /** Whether the line runs from stop to stop, for lack of a shape. */
+  readonly isApproximate: boolean;
   readonly segments: readonly PathSegment[];
   readonly lengthMeters: number;
   /** From the board stop to the alight stop. */
   readonly stops: readonly LegStop[];
+  /** The start of the line. */
+  readonly boardPosition: Coordinates;
+  /** The stop itself, which can lie off the line. */
   readonly alightPosition: Coordinates;
 }
 
@@ -56,14 +63,18 @@ const legPathCache = new WeakMap<Catalog, WeakMap<JourneyLeg, LegPath>>();
 
 /**
  * Returns the geometry of `leg`. If `catalog` no longer has the route or one of
- * the two stops, it is the straight line between the leg's saved stops.
+ * the two stops, or the shape ends before them, it is the straight line between
+ * the leg's saved stops.
  */
 export function getLegPath(catalog: Catalog, leg: JourneyLeg): LegPath {
   const pathByLeg = legPathCache.get(catalog) ?? new WeakMap();
   const cachedPath = pathByLeg.get(leg);
   if (cachedPath) return cachedPath;
 
-  const path = createCatalogLegPath(catalog, leg) ?? createDirectLegPath(leg);
+  const catalogPath = createCatalogLegPath(catalog, leg);
+  const path = catalogPath?.lengthMeters
+    ? catalogPath
+    : createDirectLegPath(leg);
   legPathCache.set(catalog, pathByLeg.set(leg, path));
   return path;
 }
@@ -134,7 +145,7 @@ function findVisit(
 interface LegPathParts {
   readonly routePath: RoutePath;
   readonly stops: readonly NamedStop[];
-  /** The offset in `routePath` of each of `stops`. */
+  /** The offset in `routePath` of each stop from the board stop on. */
   readonly stopOffsetsMeters: readonly number[];
   readonly alightPosition: Coordinates;
 }
@@ -155,11 +166,15 @@ function createLegPath({
       getStopOffset(index - 1) + MIN_STOP_SEPARATION_METERS
     );
 
+  const line = createPolyline(
+    slicePolyline(routePath, boardOffsetMeters, stopOffsetsMeters.at(-1) ?? 0)
+  );
   return {
-    routePath,
-    boardOffsetMeters,
-    segments: createSegments(routePath, boardOffsetMeters),
+    ...line,
+    isApproximate: routePath.isApproximate,
+    segments: createSegments(line),
     lengthMeters,
+    boardPosition: getPositionAtOffset(line, 0),
     alightPosition,
     stops: stops.map((stop, index) => ({
       ...stop,
@@ -169,17 +184,15 @@ function createLegPath({
   };
 }
 
-function createSegments(
-  { coords, coordOffsetsMeters }: RoutePath,
-  boardOffsetMeters: number
-): PathSegment[] {
+function createSegments({
+  coords,
+  coordOffsetsMeters,
+}: Polyline): PathSegment[] {
   const points = coords.map(toCoordinates);
-  const getOffset = (index: number) =>
-    (coordOffsetsMeters[index] ?? 0) - boardOffsetMeters;
   return points.slice(1).map((end, index) => ({
     start: points[index] ?? end,
     end,
-    startOffsetMeters: getOffset(index),
-    endOffsetMeters: getOffset(index + 1),
+    startOffsetMeters: coordOffsetsMeters[index] ?? 0,
+    endOffsetMeters: coordOffsetsMeters[index + 1] ?? 0,
   }));
 }

@@ -23,14 +23,14 @@ export interface LocationFix extends Coordinates {
   readonly timestampMs: number;
 }
 
-/** An offset along the leg, at a time on the clock of `Tracking.timeMs`. */
-export interface OffsetSample {
+/** A fix and its matched offset, at a time on the clock of `Tracking.timeMs`. */
+export interface PositionSample extends Coordinates {
   readonly offsetMeters: number;
   readonly timeMs: number;
 }
 
 /** One hypothesis of the bus's position, with the last fix that it matched. */
-export interface PositionCandidate extends OffsetSample, Coordinates {
+export interface PositionCandidate extends PositionSample {
   /** An index of `LegPath.segments`. */
   readonly segmentIndex: number;
   /** The accumulated mismatch, relative to the best candidate. */
@@ -43,8 +43,8 @@ export interface Tracking {
   readonly timeMs: number;
   readonly lastFixTimestampMs: number | null;
   readonly candidates: readonly PositionCandidate[];
-  /** The recently matched offsets, oldest first. */
-  readonly samples: readonly OffsetSample[];
+  /** The recently matched positions, oldest first. */
+  readonly samples: readonly PositionSample[];
   /** For how long usable fixes have not matched the path. */
   readonly unmatchedDurationMs: number;
   /** For how long fixes have stayed beside the alight stop. */
@@ -122,6 +122,7 @@ export type PromptContent =
     }
   | {
       readonly kind: 'distance';
+      /** Can be 0, if the first fix in range is at the stop. */
       readonly distanceMeters: number;
       /** Above 1 when the bus serves another stop first. */
       readonly remainingStopCount: number;

@@ -9,7 +9,7 @@ import type {
 } from './models';
 import { createUpdate, hasPromptFired } from './ride-session';
 import { estimateOffsetMeters, getPositionSource } from './time-estimate';
-import { DEPARTURE_OFFSET_METERS } from './tracking/departure';
+import { getDepartureOffsetMeters } from './tracking/departure';
 
 /** Beyond this distance, the stop-count prompt is only an advance notice. */
 export const ADVANCE_NOTICE_METERS = 3_000;
@@ -56,7 +56,7 @@ function findDuePrompt(
   const isDeferred = isFar && path.stops.length - 1 <= promptStopsBefore;
   const isStopCountDue =
     remainingStopCount <= promptStopsBefore &&
-    offsetMeters >= Math.min(DEPARTURE_OFFSET_METERS, path.lengthMeters) &&
+    offsetMeters >= getDepartureOffsetMeters(path) &&
     !isDeferred &&
     !hasPromptFired(session, 'stopCount');
   if (!isStopCountDue) return null;

@@ -78,13 +78,10 @@ export function getRideStatus(
     remainingStopCount: stopsAhead.length,
     remainingMeters,
     isApproximate:
-      path.routePath.isApproximate ||
+      path.isApproximate ||
       (positionSource !== null && positionSource !== 'location'),
     remainingMinutes: estimateRemainingMinutes(session, path, offsetMeters),
-    position: getPositionAtOffset(
-      path.routePath,
-      path.boardOffsetMeters + offsetMeters
-    ),
+    position: getPositionAtOffset(path, offsetMeters),
   };
 }
 

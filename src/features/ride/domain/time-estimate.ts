@@ -8,6 +8,9 @@ import { getSpeedMetersPerMs } from './tracking/track-fix';
 /** A segment takes time in proportion to its length, but at least this one's. */
 const MIN_SEGMENT_WEIGHT_METERS = 1_000;
 
+/** A stop this near the last fix stands at the entrance of the tunnel. */
+const PORTAL_STOP_METERS = 100;
+
 const SIGNAL_TIMEOUT_MS = 30 * SECOND_MS;
 const OFF_ROUTE_TIMEOUT_MS = 60 * SECOND_MS;
 
@@ -57,7 +60,7 @@ export function estimateOffsetMeters(
     }
     offsetMeters += stretch.lengthMeters;
     remainingMs -= stretch.lengthMeters / speed;
-    minSpeed = 0;
+    if (stretch.lengthMeters > PORTAL_STOP_METERS) minSpeed = 0;
   }
   return offsetMeters;
 }

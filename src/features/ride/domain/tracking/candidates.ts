@@ -1,34 +1,30 @@
 import { getDistanceMeters } from '@/core/geo/coordinates';
-import { SECOND_MS } from '@/core/time/durations';
 
 import type { LegPath } from '../leg-path';
 import type { LocationFix, PositionCandidate } from '../models';
-import {
-  getMaxTravelMeters,
-  type OffsetRange,
-  type PathMatcher,
-} from './path-matcher';
+import type { OffsetRange, PathMatcher } from './path-matcher';
 import { shapeMatcher } from './shape-matcher';
 import { stopLineMatcher } from './stop-line-matcher';
 
 const MAX_CANDIDATE_COUNT = 8;
-const MAX_CANDIDATE_COST = 25;
-
-/** A candidate within this cost of the best one is plausible. */
-const PLAUSIBLE_COST = 3;
+const MAX_CANDIDATE_COST = 20;
 
 /** The cost of treating a fix as an outlier. */
 const SKIP_COST = 7;
 
-/** The cost of a position that no earlier fix leads to. */
-const SEED_COST = 8;
+/** The cost of a start away from the board stop. */
+const MID_LEG_START_COST = 8;
+const BOARD_STOP_OFFSET_METERS = 20;
+const BOARD_STOP_RADIUS_METERS = 150;
 
-/** Before departure, the search extends this far beyond each end of the leg. */
-const SEED_MARGIN_METERS = 100;
+/** The movement between fixes that adds 1 to a start at the board stop. */
+const STANDING_SCALE_METERS = 25;
 
-/** The difference between travel and the distance between fixes that costs 1. */
-const MISMATCH_SCALE_METERS = 20;
-const MISMATCH_SCALE_PER_TRAVEL_METER = 0.1;
+/** A search extends this far beyond the alight stop. */
+const SEARCH_OVERRUN_METERS = 100;
+
+/** Candidates that are nearer than this differ by GPS error, not by pass. */
+const SAME_PASS_METERS = 70;
 
 interface CandidateStep {
   readonly path: LegPath;
@@ -49,80 +45,74 @@ export function advanceCandidates(
   const { path, fix, timeMs, isSearching } = step;
   const matcher = getMatcher(path);
 
-  const skipped = candidates.map((candidate) => ({
-    ...candidate,
-    cost: candidate.cost + SKIP_COST,
-  }));
+  const skipped = candidates.map((candidate) =>
+    copyWithCost(candidate, candidate.cost + SKIP_COST)
+  );
   const advanced = matcher
     .findMatches(path, fix, getSearchRange(candidates, step))
     .map((match) => {
-      const position = { ...match, lat: fix.lat, lng: fix.lng, timeMs };
+      const { segmentIndex, offsetMeters, cost } = match;
+      const { lat, lng } = fix;
+      const to = { lat, lng, offsetMeters, timeMs, segmentIndex, cost };
       const priorCost = candidates.reduce(
         (minCost, from) =>
           Math.min(
             minCost,
-            from.cost + getTransitionCost(path, from, position)
+            from.cost + matcher.getTransitionCost(path, from, to)
           ),
-        isSearching ? SEED_COST : Infinity
+        isSearching ? getStartCost(path, to, candidates[0]) : Infinity
       );
-      return { ...position, cost: priorCost + match.cost };
+      return copyWithCost(to, priorCost + cost);
     });
-  return pruneCandidates([...advanced, ...skipped], matcher);
+  return pruneCandidates(advanced.concat(skipped), matcher);
 }
 
-/** Returns the earliest plausible position, since an early prompt misleads. */
+/** Returns the earliest plausible pass, since an early prompt misleads. */
 export function selectCandidate(
+  path: LegPath,
   candidates: readonly PositionCandidate[]
 ): PositionCandidate | undefined {
-  return candidates
-    .filter(({ cost }) => cost <= PLAUSIBLE_COST)
-    .sort((a, b) => a.offsetMeters - b.offsetMeters)[0];
+  const { plausibleCost } = getMatcher(path);
+  let selected = candidates[0];
+  for (const candidate of candidates) {
+    if (!selected || candidate.cost > plausibleCost) break;
+    if (candidate.offsetMeters < selected.offsetMeters - SAME_PASS_METERS) {
+      selected = candidate;
+    }
+  }
+  return selected;
 }
 
-function getMatcher({ routePath }: LegPath): PathMatcher {
-  return routePath.isApproximate ? stopLineMatcher : shapeMatcher;
+function getMatcher({ isApproximate }: LegPath): PathMatcher {
+  return isApproximate ? stopLineMatcher : shapeMatcher;
+}
+
+/** A rider who stands at the board stop is at no later pass of that spot. */
+function getStartCost(
+  path: LegPath,
+  position: PositionCandidate,
+  previousBest: PositionCandidate | undefined
+): number {
+  const isAtBoardStop =
+    position.offsetMeters <= BOARD_STOP_OFFSET_METERS &&
+    getDistanceMeters(position, path.boardPosition) <= BOARD_STOP_RADIUS_METERS;
+  if (!isAtBoardStop) return MID_LEG_START_COST;
+  const movedMeters = getDistanceMeters(previousBest ?? position, position);
+  return Math.min(movedMeters / STANDING_SCALE_METERS, MID_LEG_START_COST);
 }
 
 function getSearchRange(
   candidates: readonly PositionCandidate[],
   { path, timeMs, isSearching }: CandidateStep
 ): OffsetRange {
-  const ranges = candidates.map((candidate) =>
-    getMatcher(path).getSearchRange(
-      path,
-      candidate,
-      getMaxTravelMeters(timeMs - candidate.timeMs)
-    )
-  );
-  if (isSearching) {
-    ranges.push({
-      startMeters: -SEED_MARGIN_METERS,
-      endMeters: path.lengthMeters + SEED_MARGIN_METERS,
-    });
+  let startMeters = isSearching ? 0 : Infinity;
+  let endMeters = isSearching ? path.lengthMeters + SEARCH_OVERRUN_METERS : 0;
+  for (const candidate of candidates) {
+    const range = getMatcher(path).getSearchRange(path, candidate, timeMs);
+    startMeters = Math.min(startMeters, range.startMeters);
+    endMeters = Math.max(endMeters, range.endMeters);
   }
-  return {
-    startMeters: Math.min(...ranges.map((range) => range.startMeters)),
-    endMeters: Math.max(...ranges.map((range) => range.endMeters)),
-  };
-}
-
-/** Favours the position whose advance equals the distance between the fixes. */
-function getTransitionCost(
-  path: LegPath,
-  from: PositionCandidate,
-  to: PositionCandidate
-): number {
-  const travelMeters = getMatcher(path).getTravelMeters(path, from, to);
-  const durationMs = to.timeMs - from.timeMs;
-  if (travelMeters > getMaxTravelMeters(durationMs)) return Infinity;
-  if (travelMeters < -80) return Infinity;
-
-  const mismatchMeters = Math.abs(travelMeters - getDistanceMeters(from, to));
-  return (
-    mismatchMeters /
-    (MISMATCH_SCALE_METERS +
-      (MISMATCH_SCALE_PER_TRAVEL_METER * 10 * durationMs) / SECOND_MS)
-  );
+  return { startMeters, endMeters };
 }
 
 function pruneCandidates(
@@ -134,11 +124,19 @@ function pruneCandidates(
   const retained: PositionCandidate[] = [];
   for (const candidate of candidates) {
     const cost = candidate.cost - bestCost;
-    const isRetainable = cost <= MAX_CANDIDATE_COST;
-    if (!isRetainable || retained.length === MAX_CANDIDATE_COUNT) break;
+    if (cost > MAX_CANDIDATE_COST) break;
     if (!retained.some((other) => matcher.isSamePosition(other, candidate))) {
-      retained.push({ ...candidate, cost });
+      retained.push(copyWithCost(candidate, cost));
     }
+    if (retained.length === MAX_CANDIDATE_COUNT) break;
   }
   return retained;
+}
+
+/** Lists the fields, because object spread is several times slower. */
+function copyWithCost(
+  { lat, lng, offsetMeters, timeMs, segmentIndex }: PositionCandidate,
+  cost: number
+): PositionCandidate {
+  return { lat, lng, offsetMeters, timeMs, segmentIndex, cost };
 }

@@ -21,13 +21,15 @@ export interface OffsetRange {
 
 /** The rules that differ between a road shape and a stop-to-stop line. */
 export interface PathMatcher {
+  /** A candidate within this cost of the best one is plausible. */
+  readonly plausibleCost: number;
   readonly findMatches: (
     path: LegPath,
     fix: LocationFix,
     range: OffsetRange
   ) => PathMatch[];
-  /** Returns how far the bus travels between two positions; negative if back. */
-  readonly getTravelMeters: (
+  /** Returns the cost of a move, which is infinite if no bus can make it. */
+  readonly getTransitionCost: (
     path: LegPath,
     from: PositionCandidate,
     to: PositionCandidate
@@ -36,7 +38,7 @@ export interface PathMatcher {
   readonly getSearchRange: (
     path: LegPath,
     candidate: PositionCandidate,
-    maxTravelMeters: number
+    timeMs: number
   ) => OffsetRange;
   readonly isSamePosition: (
     first: PositionCandidate,

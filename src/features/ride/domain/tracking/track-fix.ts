@@ -2,10 +2,13 @@ import { getDistanceMeters } from '@/core/geo/coordinates';
 import { SECOND_MS } from '@/core/time/durations';
 
 import type { LegPath } from '../leg-path';
-import type { LocationFix, OffsetSample, Tracking } from '../models';
-import { advanceCandidates, selectCandidate } from './candidates';
+import type { LocationFix, PositionSample, Tracking } from '../models';
+import { advanceCandidates } from './candidates';
 
 const MAX_ACCURACY_METERS = 100;
+
+/** Over a shorter interval, GPS error exceeds the bus's movement. */
+const MIN_FIX_INTERVAL_MS = 3 * SECOND_MS;
 
 /** A fix that is older than the last by more than this shows a clock change. */
 const MAX_REORDERING_MS = 30 * SECOND_MS;
@@ -13,9 +16,8 @@ const MAX_REORDERING_MS = 30 * SECOND_MS;
 /** The interval assumed where the timestamps give none. */
 const DEFAULT_FIX_INTERVAL_MS = 10 * SECOND_MS;
 
-const SAMPLE_WINDOW_MS = 60 * SECOND_MS;
-const MIN_SAMPLE_INTERVAL_MS = 4 * SECOND_MS;
-const DWELL_RADIUS_METERS = 60;
+const MAX_SAMPLE_COUNT = 10;
+const DWELL_RADIUS_METERS = 50;
 
 export const INITIAL_TRACKING: Tracking = {
   timeMs: 0,
@@ -32,13 +34,13 @@ interface TrackingStep {
   readonly isSearching: boolean;
 }
 
-/** Rejects a fix that is malformed, inaccurate, repeated or out of order. */
+/** Rejects a fix that is malformed, inaccurate, too soon or out of order. */
 export function isFixUsable(tracking: Tracking, fix: LocationFix): boolean {
   const { lat, lng, accuracyMeters, timestampMs } = fix;
   if (![lat, lng, timestampMs].every(Number.isFinite)) return false;
   if (!((accuracyMeters ?? 0) <= MAX_ACCURACY_METERS)) return false;
   const intervalMs = timestampMs - (tracking.lastFixTimestampMs ?? -Infinity);
-  return intervalMs > 0 || intervalMs < -MAX_REORDERING_MS;
+  return intervalMs >= MIN_FIX_INTERVAL_MS || intervalMs < -MAX_REORDERING_MS;
 }
 
 /** Adds a usable fix to the map matcher's state. */
@@ -57,14 +59,15 @@ export function trackFix(
 
   // A gap in the signal is evidence of neither a detour nor a dwell.
   const observedMs = Math.min(intervalMs, DEFAULT_FIX_INTERVAL_MS);
-  const isMatched = candidates[0]?.timeMs === timeMs;
+  const [best] = candidates;
+  const isMatched = best?.timeMs === timeMs;
   const isBesideStop =
     getDistanceMeters(fix, path.alightPosition) <= DWELL_RADIUS_METERS;
   return {
     timeMs,
     lastFixTimestampMs: fix.timestampMs,
     candidates,
-    samples: addSample(tracking.samples, selectCandidate(candidates)),
+    samples: isMatched ? addSample(tracking.samples, best) : tracking.samples,
     unmatchedDurationMs: isMatched
       ? 0
       : tracking.unmatchedDurationMs + observedMs,
@@ -89,17 +92,10 @@ function getFixIntervalMs(tracking: Tracking, fix: LocationFix): number {
 }
 
 function addSample(
-  samples: readonly OffsetSample[],
-  sample: OffsetSample | undefined
-): readonly OffsetSample[] {
-  const lastTimeMs = samples.at(-1)?.timeMs ?? -Infinity;
-  if (!sample || sample.timeMs - lastTimeMs < MIN_SAMPLE_INTERVAL_MS) {
-    return samples;
-  }
-  const { offsetMeters, timeMs } = sample;
-  const recentSamples = samples.filter(
-    (other) =>
-      timeMs - other.timeMs <= SAMPLE_WINDOW_MS || other.timeMs === lastTimeMs
+  samples: readonly PositionSample[],
+  { lat, lng, offsetMeters, timeMs }: PositionSample
+): PositionSample[] {
+  return [...samples, { lat, lng, offsetMeters, timeMs }].slice(
+    -MAX_SAMPLE_COUNT
   );
-  return [...recentSamples, { offsetMeters, timeMs }];
 }
