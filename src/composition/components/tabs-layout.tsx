@@ -42,7 +42,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon glyph={glyph} size={23} color={color} />
             </View>
-            <AppText variant="caption" color={color} maxScale={1.5}>
+            <AppText variant="caption" color={color} maxScale={1.35}>
               {t.tabs[labelKey]}
             </AppText>
           </Touchable>

@@ -14,7 +14,12 @@ interface SectionTitleProps {
 export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="section" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="section"
+        maxScale={1.6}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {action && (

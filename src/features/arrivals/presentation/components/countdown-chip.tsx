@@ -68,6 +68,16 @@ export function CountdownChip({
   const { fill, text } = getChipColors(colors, tone, eta);
   const { height, width, radius, minuteSize, unitSize } = CHIP_METRICS[size];
 
+  const renderText = (fontSize: number, content: ReactNode): ReactNode => (
+    <AppText
+      weight={fontSize === unitSize ? 600 : 700}
+      color={text}
+      style={[styles.text, { fontSize, lineHeight: minuteSize * 1.2 }]}
+    >
+      {content}
+    </AppText>
+  );
+
   return (
     <View
       testID="countdown-chip"
@@ -87,32 +97,18 @@ export function CountdownChip({
       ]}
     >
       {eta.isScheduled && <Icon glyph={Clock} size={unitSize} color={text} />}
-      {remainingSeconds <= 0 ? (
-        <AppText
-          weight={700}
-          color={text}
-          style={{ fontSize: unitSize + 2, lineHeight: minuteSize * 1.2 }}
-        >
-          {t.arriving}
-        </AppText>
-      ) : (
-        <AppText
-          isNumeric
-          weight={700}
-          color={text}
-          style={{ fontSize: minuteSize, lineHeight: minuteSize * 1.2 }}
-        >
-          {minutes}
-          <AppText
-            isNumeric
-            weight={600}
-            color={text}
-            style={{ fontSize: unitSize, lineHeight: minuteSize * 1.2 }}
-          >
-            {`${t.minuteUnit}${String(seconds).padStart(2, '0')}${t.secondUnit}`}
-          </AppText>
-        </AppText>
-      )}
+      {remainingSeconds <= 0
+        ? renderText(unitSize + 2, t.arriving)
+        : renderText(
+            minuteSize,
+            <>
+              {minutes}
+              {renderText(
+                unitSize,
+                `${t.minuteUnit}${String(seconds).padStart(2, '0')}${t.secondUnit}`
+              )}
+            </>
+          )}
     </View>
   );
 }
@@ -133,4 +129,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderWidth: 1.5,
   },
+  text: { fontVariant: ['tabular-nums'] },
 });

@@ -12,7 +12,7 @@ import { OPERATOR_COLORS } from '../operator-colors';
 
 /** Fits a four-character number, so that destinations line up. */
 const COLUMN_WIDTH = 66;
-const MAX_TITLE_SCALE = 1.3;
+const MAX_TITLE_SCALE = 1.15;
 
 interface RouteLabelProps {
   readonly routeGroup: RouteGroup;
@@ -53,7 +53,9 @@ export function RouteLabel({
       >
         {routeGroup.primaryRoute.number}
       </AppText>
-      {routeGroup.operatorIds.map(renderBadge)}
+      <View style={styles.badges}>
+        {routeGroup.operatorIds.map(renderBadge)}
+      </View>
     </View>
   );
 }
@@ -72,5 +74,6 @@ const useStyles = createStyles(({ fontScale }) => ({
     rowGap: spacing.xxs,
   },
   number: { fontVariant: ['proportional-nums'] },
+  badges: { alignItems: 'flex-start', gap: spacing.xxs },
   badge: { paddingHorizontal: 6, borderRadius: radius.badge },
 }));

@@ -18,6 +18,9 @@ interface SearchFieldProps {
   readonly value: string;
   readonly errorText: string | undefined;
   readonly onChange: (value: string) => void;
+  readonly onFocus: () => void;
+  /** A button at the trailing edge. */
+  readonly children: ReactNode;
 }
 
 /** Takes pasted text and a hardware keyboard; the keypad replaces the soft one. */
@@ -25,6 +28,8 @@ export function SearchField({
   value,
   errorText,
   onChange,
+  onFocus,
+  children,
 }: SearchFieldProps): ReactNode {
   const t = useMessages(searchMessages);
   const { colors } = useTheme();
@@ -41,6 +46,7 @@ export function SearchField({
           selectionColor={colors.accent}
           value={value}
           onChangeText={onChange}
+          onFocus={onFocus}
           showSoftInputOnFocus={false}
           autoCapitalize="characters"
           autoCorrect={false}
@@ -56,6 +62,7 @@ export function SearchField({
             onPress={() => onChange('')}
           />
         )}
+        {children}
       </Card>
       {errorText !== undefined && (
         <AppText role="alert" variant="secondary" color={colors.danger}>
@@ -66,7 +73,7 @@ export function SearchField({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   frame: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
@@ -90,6 +97,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   placeholder: {
     fontFamily: FONT_FAMILIES[400],
-    fontSize: TEXT_TOKENS.rowTitle.fontSize,
+    fontSize: TEXT_TOKENS[isLargeText ? 'caption' : 'rowTitle'].fontSize,
   },
 }));

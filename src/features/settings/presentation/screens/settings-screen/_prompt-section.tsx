@@ -1,6 +1,6 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider } from '@/core/components/card';
 import { Icon } from '@/core/components/icon';
@@ -15,6 +15,7 @@ import { spacing } from '@/core/theme/tokens';
 import { SPEECH_LANGUAGES } from '../../../domain/settings';
 import { settingsMessages, SPEECH_LANGUAGE_NAMES } from '../../i18n';
 import { useSettingsStore } from '../../settings-context';
+import { SwitchIndicator } from './_switch-indicator';
 import { ThresholdRow } from './_threshold-row';
 
 const SPEECH_OPTIONS = SPEECH_LANGUAGES.map((value) => ({
@@ -40,15 +41,7 @@ export function PromptSection({
           role="switch"
           aria-checked={settings.voiceOn}
           onPress={() => updateSettings({ voiceOn: !settings.voiceOn })}
-          trailing={
-            <View aria-hidden style={styles.switch}>
-              <Switch
-                value={settings.voiceOn}
-                trackColor={{ true: colors.accent, false: colors.track }}
-                thumbColor="#FFFFFF"
-              />
-            </View>
-          }
+          trailing={<SwitchIndicator isOn={settings.voiceOn} />}
         />
         <Divider />
         <View style={styles.speechLanguage}>
@@ -86,7 +79,5 @@ export function PromptSection({
 }
 
 const styles = StyleSheet.create({
-  // The whole row is the control, so the switch only shows its state.
-  switch: { pointerEvents: 'none' },
   speechLanguage: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
 });
