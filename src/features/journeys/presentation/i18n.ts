@@ -35,7 +35,7 @@ export const journeyMessages = defineMessages({
     changeAt: (stop) => `在${stop}轉車`,
     changeAtTime: (stop, time) => `約 ${time} 在${stop}轉車`,
     noConnection: '未來 60 分鐘內沒有可轉乘的班次',
-    timesUnavailable: (routeNumber) => `暫時未能取得 ${routeNumber} 的到站時間`,
+    timesUnavailable: (routeNumber) => `暫時無法取得 ${routeNumber} 的到站時間`,
     sameStop: '同一車站',
     walk: (distance) => `步行 ${distance}`,
     startRide: '開始行程',

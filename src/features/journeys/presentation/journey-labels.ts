@@ -7,6 +7,11 @@ import type { JourneyLeg, LegSelection } from '../domain/models';
 import { isSameStop } from '../domain/transfer';
 import { journeyMessages } from './i18n';
 
+/** Joins short facts, and keeps each number on one line with its unit. */
+export function joinFacts(facts: readonly string[]): string {
+  return facts.map((fact) => fact.replace(/(\d) /g, '$1\u00A0')).join(' · ');
+}
+
 /** Returns "Same stop", or a label such as "Walk 140 m". */
 export function describeWalk(walkMeters: number, language: Language): string {
   const t = journeyMessages[language];
@@ -22,7 +27,7 @@ export function describeLegLength(
 ): string {
   const common = commonMessages[language];
   const minutes = Math.max(1, Math.round(leg.rideMinutesEstimate));
-  return `${common.stops(getStopCount(leg))} · ${common.minutes(minutes)}`;
+  return joinFacts([common.stops(getStopCount(leg)), common.minutes(minutes)]);
 }
 
 export function describeBrokenLeg(leg: JourneyLeg, language: Language): string {

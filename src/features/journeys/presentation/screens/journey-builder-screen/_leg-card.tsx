@@ -120,5 +120,9 @@ const useStyles = createStyles(({ isLargeText }) => ({
     columnGap: spacing.md,
   },
   error: { paddingBottom: spacing.gutter },
-  changeButton: { justifyContent: 'center', marginTop: -spacing.xs },
+  changeButton: {
+    justifyContent: 'center',
+    marginTop: -spacing.xs,
+    paddingVertical: spacing.md,
+  },
 }));

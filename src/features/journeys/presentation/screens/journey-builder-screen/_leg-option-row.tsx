@@ -11,7 +11,7 @@ import { describeRouteGroup } from '@/features/catalog/presentation/catalog-labe
 import { RouteRow } from '@/features/catalog/presentation/components/route-row';
 
 import type { LegOption } from '../../../domain/ranking/rank-leg-options';
-import { describeWalk } from '../../journey-labels';
+import { describeWalk, joinFacts } from '../../journey-labels';
 import { builderMessages } from './_i18n';
 
 interface LegOptionRowProps {
@@ -69,7 +69,7 @@ export function LegOptionRow({
           {outcome}
         </AppText>
       )}
-      <AppText variant="secondary">{facts.join(' · ')}</AppText>
+      <AppText variant="secondary">{joinFacts(facts)}</AppText>
     </RouteRow>
   );
 }

@@ -67,7 +67,7 @@ function StopSearch({
   onBack,
 }: StopSearchProps): ReactNode {
   const t = useMessages(stopPickerMessages);
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const catalog = useCatalog();
   const searchText = useDeferredValue(query.trim());
   const isSearching = searchText !== '';
@@ -87,7 +87,7 @@ function StopSearch({
         <View style={styles.field}>
           <TextField
             aria-label={t.query}
-            placeholder={t.query}
+            placeholder={isLargeText ? t.shortQuery : t.query}
             value={query}
             returnKeyType="search"
             leading={<Icon glyph={Search} color={colors.secondaryText} />}

@@ -39,7 +39,7 @@ export function StopResults({
 }: StopResultsProps): ReactNode {
   const common = useMessages(commonMessages);
   const language = useLanguage();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const catalog = useCatalog();
   if (stopGroups.length === 0) return null;
 
@@ -64,7 +64,11 @@ export function StopResults({
             <ListRow
               title={stopGroup.name[language]}
               detail={describeStop(stopGroup)}
-              leading={<Icon glyph={MapPin} color={colors.secondaryText} />}
+              leading={
+                !isLargeText && (
+                  <Icon glyph={MapPin} color={colors.secondaryText} />
+                )
+              }
               onPress={() => onPick(stopGroup)}
             />
           </Fragment>

@@ -18,7 +18,7 @@ import {
 import type { Journey } from '../../../domain/models';
 import { getTransfer } from '../../../domain/transfer';
 import { NoteLine } from '../../components/note-line';
-import { describeWalk } from '../../journey-labels';
+import { describeWalk, joinFacts } from '../../journey-labels';
 import { getLiveTimes, type LiveLeg, useLiveLegs } from '../../use-live-legs';
 import { detailMessages } from './_i18n';
 import { RideSummary } from './_ride-summary';
@@ -44,7 +44,7 @@ function TransferNote({
   const spareMinutes = getLiveTimes(to)?.spareMinutes ?? null;
   const parts = [describeWalk(walkMeters, language)];
   if (spareMinutes !== null) parts.push(t.spare(Math.floor(spareMinutes)));
-  return <NoteLine glyph={Footprints} text={parts.join(' · ')} />;
+  return <NoteLine glyph={Footprints} text={joinFacts(parts)} />;
 }
 
 /** The journey's name and totals, then each stop with its live time. */
@@ -76,7 +76,7 @@ export function JourneyTimeline({
         >
           {journey.name}
         </AppText>
-        <AppText variant="secondary">{totals.join(' · ')}</AppText>
+        <AppText variant="secondary">{joinFacts(totals)}</AppText>
       </View>
       {children}
       <View>

@@ -79,9 +79,10 @@ const styles = StyleSheet.create({
   },
   route: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
   length: { flexShrink: 1 },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
-import { createStyles, useTheme } from '@/core/theme/theme';
+import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 import { formatClockTime } from '@/core/time/hong-kong-time';
 
@@ -23,7 +23,6 @@ export function StopHeading({
   isApproximate,
 }: StopHeadingProps): ReactNode {
   const t = useMessages(detailMessages);
-  const styles = useStyles();
   const { isLargeText } = useTheme();
   const name = stop.name[useLanguage()];
   const time = timeMs === undefined ? null : formatClockTime(timeMs);
@@ -46,11 +45,11 @@ export function StopHeading({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: spacing.md,
   },
   name: { flexShrink: 1 },
-}));
+});
