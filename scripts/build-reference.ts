@@ -1,11 +1,10 @@
-import { getErrorMessage } from '@/core/errors/get-error-message';
-
 import { buildReferenceCatalog } from './catalog/build-reference-catalog';
 import { getReferencePath } from './reference-server/reference-network';
 import { GENERATED_DIRECTORY } from './support/load-catalog';
+import { runScript } from './support/run-script';
 import { installTileArchive } from './tiles/install-tile-archive';
 
-async function main(): Promise<void> {
+runScript(async () => {
   await buildReferenceCatalog({
     outputDirectory: GENERATED_DIRECTORY,
     log: console.log,
@@ -14,9 +13,4 @@ async function main(): Promise<void> {
     getReferencePath('map/hong-kong.pmtiles')
   );
   console.log(`Wrote the tile archive to ${archivePath}`);
-}
-
-main().catch((error: unknown) => {
-  console.error(getErrorMessage(error));
-  process.exitCode = 1;
 });

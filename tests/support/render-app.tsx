@@ -40,7 +40,7 @@ export async function renderApp({
   prepare = undefined,
   onRender = () => undefined,
 } = {}) {
-  stopRunningApp?.();
+  await act(async () => stopRunningApp?.());
   jest.useFakeTimers({ now: nowMs });
   const window = { width: 390, height: 844, scale: 3, fontScale };
   Dimensions.set({ window, screen: window });

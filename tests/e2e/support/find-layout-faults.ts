@@ -16,10 +16,19 @@ export function findLayoutFaults() {
   const addFault = (problem, element) =>
     faults.push(`${problem}: ${element.ariaLabel ?? element.textContent}`);
 
-  function getTextBox(element) {
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    return range.getBoundingClientRect();
+  /** Measures words, because the space at the end of a line hangs outside. */
+  function getWordBoxes(element) {
+    const textNodes = [...element.childNodes].filter(
+      ({ nodeType }) => nodeType === Node.TEXT_NODE
+    );
+    return textNodes.flatMap((node) =>
+      [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+        const range = document.createRange();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range.getBoundingClientRect();
+      })
+    );
   }
 
   function overflowsSideways(box, element) {
@@ -29,11 +38,11 @@ export function findLayoutFaults() {
     );
   }
 
-  for (const text of findShown('[dir=auto]:not(input)')) {
-    const box = getTextBox(text);
-    if (box.width === 0) continue;
+  for (const text of findShown('[dir=auto]')) {
     const containers = [text, text.parentElement, document.body];
-    if (containers.some((container) => overflowsSideways(box, container))) {
+    const isOutside = (box) =>
+      containers.some((container) => overflowsSideways(box, container));
+    if (getWordBoxes(text).some(isOutside)) {
       addFault('Text overflows', text);
     }
   }

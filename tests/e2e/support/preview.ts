@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { expect, test as baseTest } from '@playwright/test';
 
 import { findLayoutFaults } from './find-layout-faults';
@@ -6,6 +8,8 @@ import { findLayoutFaults } from './find-layout-faults';
 const START_TIME = new Date('2027-01-13T08:02:00+08:00');
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
+
+export const HAS_FULL_NETWORK = existsSync('assets/generated/catalog.json');
 
 /** The smallest phone with the largest text. */
 export const WORST_CASE = { width: 320, height: 568, fontScale: 2 };
@@ -54,7 +58,9 @@ export async function openApp(page, path, options = {}) {
 
 /** Fails on overflow, clipped text, or a control that is under 48 pt. */
 export async function expectIntactLayout(page) {
-  await expect.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
+  await expect
+    .poll(() => page.evaluate(findLayoutFaults), { timeout: 5_000 })
+    .toEqual([]);
 }
 
 export { expect };
