@@ -9,6 +9,7 @@ import type { MapServices } from '@/features/map/presentation/map-context';
 
 import { getAssetUrl } from './asset-url';
 import { BrowserMapRenderer } from './browser-map-renderer';
+import { preventClippedScroll } from './prevent-clipped-scroll';
 
 function registerGlyphProtocol(): string {
   addProtocol('glyphs', async ({ url }, { signal }) => {
@@ -33,6 +34,7 @@ async function registerTileProtocol(archiveAsset: unknown): Promise<string> {
 
 /** @param archiveAsset - The archive's asset, or undefined to draw no tiles. */
 export function createBrowserMap(archiveAsset: unknown): MapServices {
+  preventClippedScroll();
   return {
     MapRenderer: BrowserMapRenderer,
     loadBasemapFiles: memoize(async () => ({

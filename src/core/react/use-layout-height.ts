@@ -9,8 +9,8 @@ export function useLayoutHeight(
   return [
     height,
     ({ nativeEvent: { layout } }) => {
-      // A screen that is hidden can report a height of 0.
-      if (layout.height > 0) setHeight(Math.round(layout.height));
+      // A view on a hidden screen can report a size of 0.
+      if (layout.width > 0) setHeight(Math.round(layout.height));
     },
   ];
 }

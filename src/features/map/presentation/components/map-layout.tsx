@@ -16,17 +16,11 @@ import { MIN_TOUCH_SIZE, spacing } from '@/core/theme/tokens';
 
 import type { MapFocus, MapScene } from '../../domain/map-scene';
 import { mapMessages } from '../i18n';
+import { getMapFrame, MAP_BUTTON_HEIGHT } from '../map-frame';
 import { useMapFocus } from '../use-map-focus';
 import { MapAttribution } from './map-attribution';
 import { type MapListeners, TransitMap } from './transit-map';
 
-/** The strip above the sheet that holds the attribution. */
-const ATTRIBUTION_HEIGHT = 32;
-/** The same strip where it also holds a button. */
-const MAP_BUTTON_HEIGHT = MIN_TOUCH_SIZE + spacing.md;
-/** Room for the marker at the end of a fitted line. */
-const MARKER_MARGIN = 16;
-const MIN_SHEET_HEIGHT = 96;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface MapLayoutProps extends MapScene, MapListeners {
@@ -67,31 +61,33 @@ export function MapLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const [mapHeight, measureMap] = useLayoutHeight(windowHeight);
+  const [screenHeight, measureScreen] = useLayoutHeight(windowHeight);
   const [footerHeight, measureFooter] = useLayoutHeight(0);
   const [controlsHeight, measureControls] = useLayoutHeight(MIN_TOUCH_SIZE);
 
   const hasSheet = Boolean(children);
   const controlsTop = insets.top + spacing.md;
   const controlsBottom = controlsTop + controlsHeight;
-  const expandedHeight = mapHeight - controlsBottom - ATTRIBUTION_HEIGHT;
-  const collapsedHeight = Math.max(
-    MIN_SHEET_HEIGHT,
-    Math.round((mapHeight + footerHeight) * sheetRatio) - footerHeight
+  const hasMapButton = Boolean(mapButton);
+  const { collapsedHeight, expandedHeight, padding } = useMemo(
+    () =>
+      getMapFrame({
+        screenHeight,
+        controlsBottom,
+        footerHeight,
+        sheetRatio: hasSheet ? sheetRatio : null,
+        hasMapButton,
+      }),
+    [
+      screenHeight,
+      controlsBottom,
+      footerHeight,
+      hasSheet,
+      sheetRatio,
+      hasMapButton,
+    ]
   );
-  const coveredHeight =
-    (hasSheet ? collapsedHeight : 0) +
-    (mapButton ? MAP_BUTTON_HEIGHT : ATTRIBUTION_HEIGHT);
 
-  const padding = useMemo(
-    () => ({
-      top: controlsBottom + MARKER_MARGIN,
-      right: spacing.xxl,
-      bottom: coveredHeight + MARKER_MARGIN,
-      left: spacing.xxl,
-    }),
-    [controlsBottom, coveredHeight]
-  );
   const { lines } = mapProps;
   const lineFocus = useMemo(
     (): MapFocus => ({
@@ -104,6 +100,7 @@ export function MapLayout({
     focus === undefined ? lineFocus : focus
   );
 
+  const mapHeight = screenHeight - footerHeight;
   const sheetTop = useSharedValue(windowHeight);
   const aboveSheetStyle = useAnimatedStyle(() => ({
     transform: [
@@ -119,8 +116,8 @@ export function MapLayout({
   }));
 
   return (
-    <View style={styles.screen}>
-      <View style={styles.mapArea} onLayout={measureMap}>
+    <View style={styles.screen} onLayout={measureScreen}>
+      <View style={styles.mapArea}>
         <TransitMap
           {...mapProps}
           focus={activeFocus}
@@ -148,19 +145,23 @@ export function MapLayout({
         >
           {controls}
         </View>
-        {hasSheet && (
-          <Sheet
-            parentHeight={mapHeight}
-            collapsedHeight={collapsedHeight}
-            expandedHeight={Math.max(expandedHeight, collapsedHeight + 1)}
-            animatedTop={sheetTop}
-          >
-            {children}
-          </Sheet>
-        )}
       </View>
+      {hasSheet && (
+        <Sheet
+          parentHeight={screenHeight}
+          collapsedHeight={collapsedHeight}
+          expandedHeight={expandedHeight}
+          footerHeight={footerHeight}
+          animatedTop={sheetTop}
+        >
+          {children}
+        </Sheet>
+      )}
       <View
-        style={{ paddingBottom: hasTabBar ? 0 : insets.bottom }}
+        style={[
+          styles.bottomBar,
+          { paddingBottom: hasTabBar ? 0 : insets.bottom },
+        ]}
         onLayout={measureFooter}
       >
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
@@ -170,8 +171,9 @@ export function MapLayout({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.card },
-  mapArea: { flex: 1, overflow: 'hidden' },
+  screen: { flex: 1, overflow: 'hidden' },
+  mapArea: { flex: 1 },
+  bottomBar: { backgroundColor: colors.card },
   controls: {
     position: 'absolute',
     left: spacing.gutter,
