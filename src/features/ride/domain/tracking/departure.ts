@@ -37,18 +37,19 @@ export function hasDeparted(
   samples: readonly PositionSample[]
 ): boolean {
   const [previous, latest] = samples.slice(-2);
-  if (!previous || !latest) return false;
+  const earlierSamples = samples.slice(0, -2);
+  if (!previous || !latest || earlierSamples.length === 0) return false;
   if (latest.offsetMeters <= getDepartureOffsetMeters(path)) return false;
 
   const isNearEnd = path.lengthMeters - latest.offsetMeters <= SHORT_LEG_METERS;
-  const origins = samples.slice(0, -2).filter((origin) => {
+  const origins = earlierSamples.filter((origin) => {
     const movement = { origin, previous, latest };
     return (
       isFasterThanWalking(movement) ||
       (isNearEnd && hasLeftBoardStop(path, movement))
     );
   });
-  return origins.length >= MIN_ORIGIN_COUNT;
+  return origins.length >= Math.min(MIN_ORIGIN_COUNT, earlierSamples.length);
 }
 
 /** Returns the offset beyond which the bus has left the board stop. */
@@ -74,7 +75,7 @@ function hasLeftBoardStop(
     MAX_STARTING_METERS_PER_SECOND * getIntervalSeconds(previous, latest);
   return (
     getDistanceMeters(previous, latest) <= maxStepMeters &&
-    origin.offsetMeters <= departureMeters / 2 &&
+    getClearanceMeters(path, origin) <= departureMeters / 2 &&
     getClearanceMeters(path, previous) > departureMeters * CONFIRMATION_RATIO &&
     getClearanceMeters(path, latest) > departureMeters &&
     getAdvanceMeters(origin, latest) > 0
