@@ -18,7 +18,7 @@ import {
 } from './speech-text';
 
 /** Under this distance, the call is to get off here. */
-const AT_STOP_METERS = 30;
+const AT_STOP_METERS = 50;
 
 const NAME_LANGUAGES: Record<SpeechLanguage, Language> = {
   cantonese: 'zh-Hant',
@@ -73,7 +73,7 @@ export function formatGetOffCall(t: Wording, distanceMeters: number): string {
     : t.getOffIn(t.formatDistance(distanceMeters));
 }
 
-export function describeTransfer(
+function describeTransfer(
   t: Wording,
   leg: JourneyLeg,
   nextLeg: JourneyLeg

@@ -8,8 +8,15 @@ describe('formatSpokenStopName', () => {
   it.each([
     ['Tuen Mun Road BBI', 'Tuen Mun Road Interchange'],
     ['Luen Fat Street (Lamp Post EA8498)', 'Luen Fat Street'],
-    ['Tung Tau Estate (Tung Lung Road) Terminus', 'Tung Tau Estate Terminus'],
+    [
+      'Tung Tau Estate (Tung Lung Road) Terminus',
+      'Tung Tau Estate Tung Lung Road Terminus',
+    ],
     ['Sha Tau Kok Rd, near L/P N1234', 'Sha Tau Kok Road'],
+    [
+      'Fo Chun Road near L/P GE 3106 outside The Horizon',
+      'Fo Chun Road outside The Horizon',
+    ],
     ['No. 113 Argyle Street', 'number 113 Argyle Street'],
     ['Castle Peak Road - San Tin', 'Castle Peak Road San Tin'],
     [
@@ -23,7 +30,8 @@ describe('formatSpokenStopName', () => {
 
   it.each([
     ['聯發街,燈柱EA8498外', '聯發街'],
-    ['東頭邨（東隆道）小巴總站', '東頭邨小巴總站'],
+    ['東頭邨（東隆道）小巴總站', '東頭邨 東隆道 小巴總站'],
+    ['科學園路巴士停車灣近AE1877號燈柱', '科學園路巴士停車灣'],
     ['康業街, 近采葉庭６座', '康業街，近采葉庭6座'],
   ])('says %s as %s in Cantonese', (name, expectedText) => {
     expect(formatSpokenStopName(name, 'cantonese')).toBe(expectedText);
@@ -31,9 +39,9 @@ describe('formatSpokenStopName', () => {
 
   it('keeps only the first part of a long name', () => {
     const name =
-      'Tin King Road, outside Tin Lok House of Tin King Estate, Tuen Mun';
+      'Fung Tak Road, near Fire Services Department Wong Tai Sin Rank and File Married Quarters Block A';
 
-    expect(formatSpokenStopName(name, 'english')).toBe('Tin King Road');
+    expect(formatSpokenStopName(name, 'english')).toBe('Fung Tak Road');
   });
 
   it('keeps a name that would otherwise be empty', () => {

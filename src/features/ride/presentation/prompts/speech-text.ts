@@ -1,14 +1,16 @@
 import type { SpeechLanguage } from '@/features/settings/domain/settings';
 
-const PARENTHESES_PATTERN = /\([^)]*\)?/g;
-const LAMP_POST_PATTERN = /L\/P|lamp ?post|燈柱|灯柱/i;
-const SYMBOL_PATTERN = /\s[-–]\s|[/+•·‧]/g;
+const ENGLISH_LAMP_POST_PATTERN =
+  /(?:(?:near|outside|opposite(?: to)?|at) )?(?:L\/P|lamp ?post) ?(?:No\.? ?)?[A-Z]{0,3} ?\d+[A-Z]?\b/gi;
+const CHINESE_LAMP_POST_PATTERN =
+  /近?(?:[電电]?[燈灯]柱(?:[編编][號号])? ?[A-Z]{0,3} ?\d+[A-Z]?[號号]?|[A-Z]{1,3} ?\d+[A-Z]?[號号]?[燈灯]柱)(?:外|[對对]面)?/g;
+const SYMBOL_PATTERN = /\s-\s|[–()/+•·‧]/g;
 
 /** A longer name keeps only its first part, so the prompt ends in time. */
 const MAX_NAME_LENGTHS: Record<SpeechLanguage, number> = {
-  english: 60,
-  cantonese: 18,
-  mandarin: 18,
+  english: 90,
+  cantonese: 26,
+  mandarin: 26,
 };
 
 const ENGLISH_ABBREVIATIONS: readonly (readonly [RegExp, string])[] = [
@@ -40,7 +42,7 @@ function expandAbbreviations(name: string): string {
   );
 }
 
-/** Drops asides, lamp post numbers and symbols, and spells out abbreviations. */
+/** Drops lamp post numbers and symbols, and spells out abbreviations. */
 export function formatSpokenStopName(
   name: string,
   language: SpeechLanguage
@@ -50,9 +52,9 @@ export function formatSpokenStopName(
   // NFKC turns full-width punctuation, letters and digits into plain ones.
   const parts = name
     .normalize('NFKC')
-    .replace(PARENTHESES_PATTERN, isEnglish ? ' ' : '')
+    .replace(ENGLISH_LAMP_POST_PATTERN, '')
+    .replace(CHINESE_LAMP_POST_PATTERN, '')
     .split(',')
-    .filter((part) => !LAMP_POST_PATTERN.test(part))
     .map((part) => (isEnglish ? expandAbbreviations(part) : part))
     .map((part) =>
       part.replace(SYMBOL_PATTERN, ' ').replace(/\s+/g, ' ').trim()

@@ -23,13 +23,15 @@ import { StartStopDialog } from './_start-stop-dialog';
 import { StopRideButton } from './_stop-ride-button';
 import { useRideScene } from './_use-ride-scene';
 
-/** The share of the screen that shows a state's main facts without a drag. */
-const SHEET_RATIOS = {
-  ended: 0.42,
-  located: 0.6,
-  manual: 0.7,
-  largeText: 0.78,
-};
+/** Returns the share of the screen that shows the main facts without a drag. */
+function getSheetRatio(
+  { session, status }: Ride,
+  { isManual, isLargeText }: { isManual: boolean; isLargeText: boolean }
+): number {
+  if (isLargeText) return 0.78;
+  if (isRideActive(session)) return isManual ? 0.7 : 0.6;
+  return status.phase === 'passed' ? 0.58 : 0.44;
+}
 
 function RideView({ ride }: { readonly ride: Ride }): ReactNode {
   const t = useMessages(activeRideMessages);
@@ -41,15 +43,13 @@ function RideView({ ride }: { readonly ride: Ride }): ReactNode {
   const { positionSource } = ride.status;
   const isManual =
     !hasLocation || (positionSource ?? 'location') !== 'location';
-  const runningKind = isManual ? 'manual' : 'located';
-  const sheetKind = isRunning ? runningKind : 'ended';
   const chooseStop = (): void => setIsChoosingStop(true);
 
   return (
     <>
       <MapLayout
         {...scene}
-        sheetRatio={SHEET_RATIOS[isLargeText ? 'largeText' : sheetKind]}
+        sheetRatio={getSheetRatio(ride, { isManual, isLargeText })}
         controls={
           <>
             <IconButton
