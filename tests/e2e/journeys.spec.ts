@@ -56,6 +56,11 @@ test('builds a two-leg journey with the largest text on the smallest phone', asy
   await expect(
     page.getByRole('button', { name: `${LONG_NAME}, 1A, 104` })
   ).toBeVisible();
+  await expect(page.getByText(/^Saved/)).toBeHidden();
+  await expectIntactLayout(page);
+
+  await press(page, `${LONG_NAME}, 1A, 104`);
+  await expect(page.getByRole('heading', { name: LONG_NAME })).toBeVisible();
   await expectIntactLayout(page);
 });
 

@@ -197,6 +197,15 @@ describe('name form', () => {
     expect(screen.getByText('<b>返屋企</b> 👨‍👩‍👧 {{x}}')).toBeOnTheScreen();
   });
 
+  it('warns when the legs do not reach the destination', async () => {
+    await openBuilder(1);
+    await pickStop(/^To,/, 'The Landmark');
+
+    await tap('Save journey');
+
+    expect(screen.getByText(/ends before The Landmark/)).toBeOnTheScreen();
+  });
+
   it('saves from the keyboard’s return key', async () => {
     const { stores } = await openNameForm();
 

@@ -13,7 +13,7 @@ const WHITESPACE_PATTERN = /[\s\p{Cc}]+/gu;
 export type NameError = 'nameEmpty' | 'nameTooLong';
 
 /** Trims `name`, collapses its whitespace and removes invisible characters. */
-export function normalizeName(name: string): string {
+function normalizeName(name: string): string {
   return name
     .replace(INVISIBLE_PATTERN, '')
     .replace(WHITESPACE_PATTERN, ' ')

@@ -56,8 +56,8 @@ export function AddToJourneyDialog({
   const endLeg = () => alightAtVisit(catalog, draft, visit);
   return (
     <Dialog
-      title={getStopName(catalog.getStop(visit.stopId), language)}
-      message={t.addToJourney}
+      message={getStopName(catalog.getStop(visit.stopId), language)}
+      title={t.addToJourney}
       placement="bottom"
       actions={[
         {

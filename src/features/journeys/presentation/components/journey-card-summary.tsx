@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
-import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { getStopName } from '@/features/catalog/presentation/catalog-labels';
@@ -19,12 +18,14 @@ import { DiscardDialog } from './discard-dialog';
 import { FooterBar } from './footer-bar';
 import { LegSequence } from './leg-sequence';
 
+/** A longer summary scrolls, so that the stop list keeps most of the screen. */
+const MAX_SUMMARY_HEIGHT = 96;
+
 /** Shows the draft below Route Detail. Renders nothing until it has a route. */
 export function JourneyDraftBar(): ReactNode {
   const t = useMessages(draftMessages);
   const language = useLanguage();
   const catalog = useCatalog();
-  const { isLargeText } = useTheme();
   const { draft, clear } = useDraftStore((state) => state);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -48,16 +49,15 @@ export function JourneyDraftBar(): ReactNode {
   return (
     <FooterBar>
       <View style={styles.row}>
-        <View style={styles.summary}>
+        <ScrollView style={styles.summary}>
           <LegSequence
             legs={routeNumbers.map((routeNumber, index) => ({
               routeNumber,
               index,
             }))}
-            // A long stop name in large text would leave no room for the list.
-            caption={isLargeText ? '' : caption}
+            caption={caption}
           />
-        </View>
+        </ScrollView>
         <IconButton
           variant="track"
           glyph={X}
@@ -86,5 +86,5 @@ export function JourneyDraftBar(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1 },
+  summary: { flex: 1, maxHeight: MAX_SUMMARY_HEIGHT },
 });

@@ -89,5 +89,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

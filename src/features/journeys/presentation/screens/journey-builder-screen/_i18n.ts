@@ -167,6 +167,8 @@ export const nameMessages = defineMessages({
     title: 'Name this journey',
     label: 'Name',
     suggestions: ['Work', 'Home', 'School'],
+    endsEarly: (stop: string) =>
+      `This journey ends before ${stop}. Go back to add another bus.`,
     save: 'Save',
     saveAnyway: 'Save anyway',
     errors: {
@@ -179,6 +181,7 @@ export const nameMessages = defineMessages({
     title: '為行程命名',
     label: '名稱',
     suggestions: ['返工', '返屋企', '返學'],
+    endsEarly: (stop) => `這個行程未到${stop}，可返回再加一程車。`,
     save: '儲存',
     saveAnyway: '仍然儲存',
     errors: {
@@ -191,6 +194,7 @@ export const nameMessages = defineMessages({
     title: '为行程命名',
     label: '名称',
     suggestions: ['上班', '回家', '上学'],
+    endsEarly: (stop) => `该行程未到达${stop}，可返回再添加一段。`,
     save: '保存',
     saveAnyway: '仍然保存',
     errors: {

@@ -3,22 +3,13 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { Icon } from '@/core/components/icon';
 import { IconButton } from '@/core/components/icon-button';
-import {
-  BottomInset,
-  Screen,
-  SCREEN_CONTENT_STYLE,
-} from '@/core/components/screen';
+import { BottomInset, SCREEN_CONTENT_STYLE } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
 import type { Coordinates } from '@/core/geo/coordinates';
 import { useMessages } from '@/core/i18n/use-messages';
@@ -36,6 +27,7 @@ import {
   searchStopChoices,
 } from '../../../domain/stop-choices';
 import { stopPickerMessages } from './_i18n';
+import { KeyboardScreen } from './_keyboard-screen';
 import { RouteStopsStep } from './_route-stops-step';
 import type { StopSource, StopTarget } from './_steps';
 import { RouteResults, StopResults } from './_stop-results';
@@ -81,68 +73,66 @@ function StopSearch({
   const isEmpty = stopGroups.length + routeGroups.length === 0;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen>
-        <ScreenHeader title={title} onBack={onBack} />
-        <View style={styles.field}>
-          <TextField
-            aria-label={t.query}
-            placeholder={isLargeText ? t.shortQuery : t.query}
-            value={query}
-            returnKeyType="search"
-            leading={<Icon glyph={Search} color={colors.secondaryText} />}
-            trailing={
-              query !== '' && (
-                <IconButton
-                  variant="plain"
-                  glyph={CircleX}
-                  label={t.clearQuery}
-                  onPress={() => onChangeQuery('')}
-                />
-              )
-            }
-            onChangeText={onChangeQuery}
-          />
+    <KeyboardScreen>
+      <ScreenHeader title={title} onBack={onBack} />
+      <View style={styles.field}>
+        <TextField
+          aria-label={t.query}
+          placeholder={isLargeText ? t.shortQuery : t.query}
+          value={query}
+          returnKeyType="search"
+          leading={<Icon glyph={Search} color={colors.secondaryText} />}
+          trailing={
+            query !== '' && (
+              <IconButton
+                variant="plain"
+                glyph={CircleX}
+                label={t.clearQuery}
+                onPress={() => onChangeQuery('')}
+              />
+            )
+          }
+          onChangeText={onChangeQuery}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+      >
+        <MissingOperatorsBanner />
+        <View style={styles.options}>
+          {isEmpty && (
+            <Banner
+              tone="card"
+              glyph={isSearching ? SearchX : Search}
+              title={isSearching ? t.noMatchTitle : t.noNearbyTitle}
+              message={isSearching ? t.noMatchMessage : t.noNearbyMessage}
+            />
+          )}
+          {(isEmpty || !isSearching) && (
+            <Button
+              isCompact
+              variant="tinted"
+              glyph={MapIcon}
+              label={t.chooseOnMap}
+              onPress={() => onChangeSource({ kind: 'map' })}
+            />
+          )}
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={SCREEN_CONTENT_STYLE}
-        >
-          <MissingOperatorsBanner />
-          <View style={styles.options}>
-            {isEmpty && (
-              <Banner
-                tone="card"
-                glyph={isSearching ? SearchX : Search}
-                title={isSearching ? t.noMatchTitle : t.noNearbyTitle}
-                message={isSearching ? t.noMatchMessage : t.noNearbyMessage}
-              />
-            )}
-            {(isEmpty || !isSearching) && (
-              <Button
-                isCompact
-                variant="tinted"
-                glyph={MapIcon}
-                label={t.chooseOnMap}
-                onPress={() => onChangeSource({ kind: 'map' })}
-              />
-            )}
-          </View>
-          <RouteResults
-            routeGroups={routeGroups}
-            onOpen={(routeId) => onChangeSource({ kind: 'route', routeId })}
-          />
-          <StopResults
-            title={isSearching ? t.stops : t.nearbyStops}
-            stopGroups={stopGroups}
-            center={center}
-            onPick={onPick}
-          />
-          <BottomInset />
-        </ScrollView>
-      </Screen>
-    </KeyboardAvoidingView>
+        <RouteResults
+          routeGroups={routeGroups}
+          onOpen={(routeId) => onChangeSource({ kind: 'route', routeId })}
+        />
+        <StopResults
+          title={isSearching ? t.stops : t.nearbyStops}
+          stopGroups={stopGroups}
+          center={center}
+          onPick={onPick}
+        />
+        <BottomInset />
+      </ScrollView>
+    </KeyboardScreen>
   );
 }
 
@@ -180,7 +170,6 @@ export function StopPickerStep({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   field: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   options: { gap: spacing.md, paddingTop: spacing.xs },
 });

@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     marginBottom: spacing.md,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });

@@ -37,7 +37,7 @@ export function StopHeading({
         {name}
       </AppText>
       {time !== null && (
-        <AppText variant="rowTitle" weight={700} isNumeric>
+        <AppText variant="rowTitle" weight={700} isNumeric style={styles.time}>
           {isApproximate ? `≈ ${time}` : time}
         </AppText>
       )}
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });
