@@ -4,6 +4,7 @@ import { LANGUAGES } from '@/core/i18n/language';
 
 import { type BasemapOptions, createBasemapStyle } from './basemap-style';
 
+const COAST_LAYER_IDS = ['land', 'sea', 'islands'];
 const OPTIONS: BasemapOptions = {
   tilesUrl: 'pmtiles://file:///hong-kong.pmtiles',
   glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',
@@ -40,13 +41,13 @@ it('names no server and needs no sprite', () => {
 it('draws only land and sea without tiles', () => {
   const style = createBasemapStyle({ ...OPTIONS, tilesUrl: null });
 
-  expect(style.layers.map(({ id }) => id)).toEqual(['land', 'sea']);
+  expect(style.layers.map(({ id }) => id)).toEqual(COAST_LAYER_IDS);
 });
 
 it('keeps land and sea under the tiles, for a tile that fails', () => {
-  const [first, second] = createBasemapStyle(OPTIONS).layers;
+  const layerIds = createBasemapStyle(OPTIONS).layers.map(({ id }) => id);
 
-  expect([first.id, second.id]).toEqual(['land', 'sea']);
+  expect(layerIds.slice(0, 3)).toEqual(COAST_LAYER_IDS);
 });
 
 it('draws streets but no text without glyphs', () => {

@@ -5,7 +5,7 @@ import type { Language } from '@/core/i18n/language';
 import type { BasemapFiles } from '../../domain/basemap-files';
 import { createLabelLayers } from './label-layers';
 import { getMapPalette } from './map-palette';
-import { SEA_FEATURES } from './sea';
+import { ISLANDS, SEA } from './sea';
 import { createTerrainLayers, TILE_SOURCE_ID } from './terrain-layers';
 
 export interface BasemapOptions extends BasemapFiles {
@@ -32,7 +32,8 @@ export function createBasemapStyle({
     version: 8,
     ...(hasGlyphs && { glyphs: glyphsUrl }),
     sources: {
-      sea: { type: 'geojson', data: SEA_FEATURES },
+      sea: { type: 'geojson', data: SEA },
+      islands: { type: 'geojson', data: ISLANDS },
       ...(hasTiles && { [TILE_SOURCE_ID]: { type: 'vector', url: tilesUrl } }),
     },
     layers: [
@@ -46,6 +47,12 @@ export function createBasemapStyle({
         type: 'fill',
         source: 'sea',
         paint: { 'fill-color': palette.water },
+      },
+      {
+        id: 'islands',
+        type: 'fill',
+        source: 'islands',
+        paint: { 'fill-color': palette.land },
       },
       ...(hasTiles ? createTerrainLayers(palette) : []),
       ...(hasTiles && hasGlyphs

@@ -3,7 +3,7 @@ import type { Colors } from '@/core/theme/colors';
 
 import type { MapOverlay } from '../map-renderer';
 import { createCollection, createPointFeature } from './features';
-import { MAP_IMAGE_SIZE } from './map-images';
+import { BUS_IMAGE_PIXEL_WIDTH } from './map-images';
 
 const POSITION_COLOR = '#0A84FF';
 
@@ -62,7 +62,15 @@ export function createBusOverlay(buses: readonly Coordinates[]): MapOverlay {
         type: 'symbol',
         layout: {
           'icon-image': 'bus',
-          'icon-size': MAP_IMAGE_SIZE,
+          'icon-size': [
+            'interpolate',
+            ['linear'],
+            ['zoom'],
+            9,
+            20 / BUS_IMAGE_PIXEL_WIDTH,
+            14,
+            32 / BUS_IMAGE_PIXEL_WIDTH,
+          ],
           'icon-allow-overlap': true,
         },
       },
