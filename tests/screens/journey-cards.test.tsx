@@ -82,7 +82,7 @@ it('greys the countdowns and hides the estimates once they are stale', async () 
 it('shows cached countdowns at once on a launch without network', async () => {
   const { dependencies } = await renderWithJourneys();
   await advanceTime(20_000);
-  dependencies.deviceMonitor.setOnline(false);
+  act(() => dependencies.deviceMonitor.setOnline(false));
 
   await renderApp({ dependencies });
 
