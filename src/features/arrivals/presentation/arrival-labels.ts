@@ -1,3 +1,4 @@
+import { commonMessages } from '@/core/i18n/common-messages';
 import type { Language } from '@/core/i18n/language';
 import { DAY_MS } from '@/core/time/durations';
 import {
@@ -91,7 +92,10 @@ export function describeNextStart(
   const dayCount = Math.floor(
     (startMs - getStartOfHongKongDayMs(nowMs)) / DAY_MS
   );
-  const weekday = dayCount < 7 ? t.weekdays[getHongKongWeekday(startMs)] : null;
+  const weekday =
+    dayCount < 7
+      ? commonMessages[language].weekdays[getHongKongWeekday(startMs)]
+      : null;
   const day =
     [t.today, t.tomorrow][dayCount] ?? weekday ?? getHongKongDate(startMs);
   return t.nextStart(day, formatClockTime(startMs));

@@ -1,3 +1,4 @@
+import { commonMessages } from '@/core/i18n/common-messages';
 import type { Language } from '@/core/i18n/language';
 import type { Route } from '@/features/catalog/domain/models';
 import { catalogMessages } from '@/features/catalog/presentation/i18n';
@@ -23,7 +24,9 @@ export function describeWeekdays(
   const t = scheduleMessages[language];
   if (weekdays.length === 7) return t.daily;
 
-  const names = weekdays.map((weekday) => t.weekdays[weekday] ?? '');
+  const names = weekdays.map(
+    (weekday) => commonMessages[language].weekdays[weekday] ?? ''
+  );
   const [firstWeekday = SUNDAY] = weekdays;
   const isRange =
     weekdays.length > 2 &&
