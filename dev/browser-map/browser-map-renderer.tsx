@@ -30,7 +30,7 @@ import { MAP_IMAGES } from '@/features/map/presentation/style/map-images';
 import { getAssetUrl } from './asset-url';
 
 /** End-to-end tests reach the map through its container. */
-export interface MapContainer extends HTMLDivElement {
+interface MapContainer extends HTMLDivElement {
   map?: Map;
 }
 

@@ -8,6 +8,7 @@ import {
   WORST_CASE,
 } from './support/preview';
 
+const FULL_NETWORK = { tag: '@full-network' };
 const HAS_ARCHIVE = existsSync('assets/generated/hong-kong.pmtiles');
 
 const getMap = (page) => page.getByTestId('map');
@@ -67,17 +68,21 @@ async function getTop(locator) {
   return (await locator.boundingBox()).y;
 }
 
-test('draws streets and their names from the archive', async ({ page }) => {
-  test.skip(!HAS_ARCHIVE, 'assets/generated/ has no tile archive');
-  await openApp(page, '/map');
+test(
+  'draws streets and their names from the archive',
+  FULL_NETWORK,
+  async ({ page }) => {
+    test.skip(!HAS_ARCHIVE, 'assets/generated/ has no tile archive');
+    await openApp(page, '/map');
 
-  await expectLayersDrawn(page, [
-    'roads_major',
-    'major-road-labels',
-    'stop-markers',
-  ]);
-  await expect(page.getByText('© OpenStreetMap')).toBeInViewport();
-});
+    await expectLayersDrawn(page, [
+      'roads_major',
+      'major-road-labels',
+      'stop-markers',
+    ]);
+    await expect(page.getByText('© OpenStreetMap')).toBeInViewport();
+  }
+);
 
 test('draws the coast, districts, routes and stops without an archive', async ({
   page,
@@ -93,30 +98,34 @@ test('draws the coast, districts, routes and stops without an archive', async ({
   await expect(page.getByText('© OpenStreetMap')).toBeInViewport();
 });
 
-test('falls back to the coast when the archive is unreadable', async ({
-  page,
-}) => {
-  test.skip(!HAS_ARCHIVE, 'assets/generated/ has no tile archive');
-  await page.route(/\.pmtiles/, (route) =>
-    route.fulfill({ body: 'not an archive' })
-  );
-  await openApp(page, '/map');
+test(
+  'falls back to the coast when the archive is unreadable',
+  FULL_NETWORK,
+  async ({ page }) => {
+    test.skip(!HAS_ARCHIVE, 'assets/generated/ has no tile archive');
+    await page.route(/\.pmtiles/, (route) =>
+      route.fulfill({ body: 'not an archive' })
+    );
+    await openApp(page, '/map');
 
-  await expectLayersDrawn(page, ['sea', 'district-labels', 'stop-markers']);
-});
+    await expectLayersDrawn(page, ['sea', 'district-labels', 'stop-markers']);
+  }
+);
 
-test('shows live arrivals for a tapped stop on the smallest phone', async ({
-  page,
-}) => {
-  await openApp(page, '/map', { ...WORST_CASE, colorScheme: 'dark' });
+test(
+  'shows live arrivals for a tapped stop on the smallest phone',
+  FULL_NETWORK,
+  async ({ page }) => {
+    await openApp(page, '/map', { ...WORST_CASE, colorScheme: 'dark' });
 
-  await tapCentralStop(page);
-  await getButton(page, 'Expand').click();
+    await tapCentralStop(page);
+    await getButton(page, 'Expand').click();
 
-  await expect(getButton(page, 'Collapse')).toBeVisible();
-  await expect(page.getByTestId('countdown-chip').first()).toBeVisible();
-  await expectIntactLayout(page);
-});
+    await expect(getButton(page, 'Collapse')).toBeVisible();
+    await expect(page.getByTestId('countdown-chip').first()).toBeVisible();
+    await expectIntactLayout(page);
+  }
+);
 
 test('keeps the attribution above the expanded sheet', async ({ page }) => {
   await openApp(page, '/route/kmb-1A-out-1/map');
@@ -134,44 +143,48 @@ for (const [routeId, options] of [
   ['kmb-1A-out-1', {}],
   ['kmb-A41-out-1', WORST_CASE],
 ]) {
-  test(`fits ${routeId} between the controls and the sheet`, async ({
-    page,
-  }) => {
-    await openApp(page, `/route/${routeId}/map`, options);
-    await expectLayersDrawn(page, ['line-ends']);
-    await expect(page.getByTestId('countdown-chip').first()).toBeVisible();
+  test(
+    `fits ${routeId} between the controls and the sheet`,
+    FULL_NETWORK,
+    async ({ page }) => {
+      await openApp(page, `/route/${routeId}/map`, options);
+      await expectLayersDrawn(page, ['line-ends']);
+      await expect(page.getByTestId('countdown-chip').first()).toBeVisible();
 
-    await expect
-      .poll(async () => {
-        const backButton = await getButton(page, 'Back').boundingBox();
-        const bottom = await getTop(getButton(page, 'Show the whole route'));
-        return countHiddenVertices(
-          page,
-          backButton.y + backButton.height,
-          bottom
-        );
-      })
-      .toBe(0);
-    await expectIntactLayout(page);
-  });
+      await expect
+        .poll(async () => {
+          const backButton = await getButton(page, 'Back').boundingBox();
+          const bottom = await getTop(getButton(page, 'Show the whole route'));
+          return countHiddenVertices(
+            page,
+            backButton.y + backButton.height,
+            bottom
+          );
+        })
+        .toBe(0);
+      await expectIntactLayout(page);
+    }
+  );
 }
 
-test('picks a point by dragging the map on the smallest phone', async ({
-  page,
-}) => {
-  await openApp(page, '/nearby', { ...WORST_CASE, location: 'denied' });
-  await getButton(page, 'Pick on map').first().click();
-  await expectLayersDrawn(page, ['district-labels']);
-  const nearestStop = page.getByText(/^Near /);
-  const initialText = await nearestStop.textContent();
+test(
+  'picks a point by dragging the map on the smallest phone',
+  FULL_NETWORK,
+  async ({ page }) => {
+    await openApp(page, '/nearby', { ...WORST_CASE, location: 'denied' });
+    await getButton(page, 'Pick on map').first().click();
+    await expectLayersDrawn(page, ['district-labels']);
+    const nearestStop = page.getByText(/^Near /);
+    const initialText = await nearestStop.textContent();
 
-  await page.mouse.move(100, 120);
-  await page.mouse.down();
-  await page.mouse.move(100, 170, { steps: 5 });
-  await page.mouse.up();
-  await expect(nearestStop).not.toHaveText(initialText);
-  await expectIntactLayout(page);
-  await getButton(page, 'Use this point').click();
+    await page.mouse.move(100, 120);
+    await page.mouse.down();
+    await page.mouse.move(100, 170, { steps: 5 });
+    await page.mouse.up();
+    await expect(nearestStop).not.toHaveText(initialText);
+    await expectIntactLayout(page);
+    await getButton(page, 'Use this point').click();
 
-  await expect(page.getByText(/of the point you picked/)).toBeVisible();
-});
+    await expect(page.getByText(/of the point you picked/)).toBeVisible();
+  }
+);

@@ -1,6 +1,6 @@
 import type { Coordinates, LngLat } from '@/core/geo/coordinates';
 
-export interface MapLineStop extends Coordinates {
+interface MapLineStop extends Coordinates {
   /** The stop's index in its route. */
   readonly stopIndex: number;
 }

@@ -22,7 +22,7 @@ export interface MapFrameInput {
 }
 
 /** Sheet heights count from the bottom of the screen, behind the footer. */
-export interface MapFrame {
+interface MapFrame {
   readonly collapsedHeight: number;
   readonly expandedHeight: number;
   /** For the map, which ends at the top of the footer. */

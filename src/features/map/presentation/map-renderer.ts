@@ -14,7 +14,7 @@ export const CAMERA_ANIMATION_MS = 500;
 /** How far from a tap, in points, a marker still counts as pressed. */
 export const PRESS_RADIUS = 24;
 
-export type OverlayLayer =
+type OverlayLayer =
   | Omit<CircleLayerSpecification, 'source'>
   | Omit<LineLayerSpecification, 'source'>
   | Omit<SymbolLayerSpecification, 'source'>;
