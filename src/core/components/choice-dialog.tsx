@@ -2,8 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { commonMessages } from '../i18n/common-messages';
-import { useMessages } from '../i18n/use-messages';
 import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import { Dialog } from './dialog';
@@ -31,15 +29,9 @@ export function ChoiceDialog<T extends string | number | null>({
   onChange,
   onDismiss,
 }: ChoiceDialogProps<T>): ReactNode {
-  const t = useMessages(commonMessages);
   const { colors } = useTheme();
   return (
-    <Dialog
-      title={title}
-      placement="bottom"
-      actions={[{ label: t.cancel, onPress: onDismiss }]}
-      onDismiss={onDismiss}
-    >
+    <Dialog title={title} placement="bottom" onDismiss={onDismiss}>
       <View role="radiogroup" style={{ marginHorizontal: -spacing.lg }}>
         {options.map((option) => (
           <ListRow

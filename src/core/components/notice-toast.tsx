@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -4,8 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 
 import { ButtonRow } from '@/core/components/button-row';
-import { Dialog } from '@/core/components/dialog';
-import { commonMessages } from '@/core/i18n/common-messages';
+import { ConfirmDialog } from '@/core/components/confirm-dialog';
 import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
@@ -22,21 +21,14 @@ export function CopyActions({
   readonly journey: Journey;
 }): ReactNode {
   const t = useMessages(detailMessages);
-  const common = useMessages(commonMessages);
   const catalog = useCatalog();
   const [oneWayLeg, setOneWayLeg] = useState<JourneyLeg | null>(null);
-  const closeDialog = (): void => setOneWayLeg(null);
 
   function openReverse(): void {
     reverseLegs(catalog, journey.legs).match(
       () => router.navigate(journeyHrefs.edit(journey.id, 'reverse')),
       setOneWayLeg
     );
-  }
-
-  function openNewJourney(): void {
-    closeDialog();
-    router.navigate(hrefs.newJourney);
   }
 
   return (
@@ -53,18 +45,15 @@ export function CopyActions({
         ]}
       />
       {oneWayLeg && (
-        <Dialog
+        <ConfirmDialog
           title={t.noReturnTitle}
           message={t.noReturnMessage(oneWayLeg.routeNumber)}
-          actions={[
-            {
-              label: t.createJourney,
-              variant: 'filled',
-              onPress: openNewJourney,
-            },
-            { label: common.cancel, onPress: closeDialog },
-          ]}
-          onDismiss={closeDialog}
+          action={{
+            label: t.createJourney,
+            variant: 'filled',
+            onPress: () => router.navigate(hrefs.newJourney),
+          }}
+          onDismiss={() => setOneWayLeg(null)}
         />
       )}
     </>

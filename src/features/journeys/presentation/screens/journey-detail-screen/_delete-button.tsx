@@ -1,9 +1,8 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 
-import { Dialog } from '@/core/components/dialog';
+import { ConfirmDialog } from '@/core/components/confirm-dialog';
 import { IconButton } from '@/core/components/icon-button';
-import { commonMessages } from '@/core/i18n/common-messages';
 import { useMessages } from '@/core/i18n/use-messages';
 
 import { detailMessages } from './_i18n';
@@ -18,14 +17,7 @@ export function DeleteButton({
   onConfirm,
 }: DeleteButtonProps): ReactNode {
   const t = useMessages(detailMessages);
-  const common = useMessages(commonMessages);
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = (): void => setIsConfirming(false);
-
-  function confirmDeletion(): void {
-    closeDialog();
-    onConfirm();
-  }
 
   return (
     <>
@@ -36,18 +28,15 @@ export function DeleteButton({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t.deleteTitle(journeyName)}
           message={t.deleteMessage}
-          actions={[
-            {
-              label: t.confirmDelete,
-              variant: 'danger',
-              onPress: confirmDeletion,
-            },
-            { label: common.cancel, onPress: closeDialog },
-          ]}
-          onDismiss={closeDialog}
+          action={{
+            label: t.confirmDelete,
+            variant: 'danger',
+            onPress: onConfirm,
+          }}
+          onDismiss={() => setIsConfirming(false)}
         />
       )}
     </>

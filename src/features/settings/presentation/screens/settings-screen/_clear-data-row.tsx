@@ -1,10 +1,9 @@
 import type { Result } from 'neverthrow';
 import { type ReactNode, useState } from 'react';
 
-import { Dialog } from '@/core/components/dialog';
+import { ConfirmDialog } from '@/core/components/confirm-dialog';
 import { ListRow } from '@/core/components/list-row';
 import { useCore } from '@/core/core-context';
-import { commonMessages } from '@/core/i18n/common-messages';
 import { useMessages } from '@/core/i18n/use-messages';
 import type { StorageError } from '@/core/storage/stored-value';
 import { useTheme } from '@/core/theme/theme';
@@ -19,14 +18,11 @@ export function ClearDataRow({
   readonly onClearSavedData: ClearSavedData;
 }): ReactNode {
   const t = useMessages(settingsMessages);
-  const common = useMessages(commonMessages);
   const { colors } = useTheme();
   const { noticeStore } = useCore();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = (): void => setIsConfirming(false);
 
   async function confirmClearing(): Promise<void> {
-    closeDialog();
     const result = await onClearSavedData();
     noticeStore
       .getState()
@@ -45,18 +41,15 @@ export function ClearDataRow({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t.clearTitle}
           message={t.clearMessage}
-          actions={[
-            {
-              label: t.clearConfirm,
-              variant: 'danger',
-              onPress: confirmClearing,
-            },
-            { label: common.cancel, onPress: closeDialog },
-          ]}
-          onDismiss={closeDialog}
+          action={{
+            label: t.clearConfirm,
+            variant: 'danger',
+            onPress: confirmClearing,
+          }}
+          onDismiss={() => setIsConfirming(false)}
         />
       )}
     </>
