@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Dialog } from '@/core/components/dialog';
-import { commonMessages } from '@/core/i18n/common-messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { createStyles, useTheme } from '@/core/theme/theme';
 import { radius, spacing } from '@/core/theme/tokens';
@@ -16,6 +15,7 @@ import {
 } from '@/features/catalog/domain/schedule';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 
+import { summarizeBands } from '../../../domain/summarize-bands';
 import { routeDetailMessages, scheduleMessages } from '../../i18n';
 import { describeWeekdays } from '../../route-labels';
 
@@ -65,7 +65,7 @@ function DaySection({ day }: { readonly day: DaySchedule }): ReactNode {
           </View>
         ))}
       </View>
-      {day.bands.map((band, index) => (
+      {summarizeBands(day.bands).map((band, index) => (
         <BandRow key={index} band={band} />
       ))}
     </View>
@@ -83,7 +83,6 @@ export function ScheduleDialog({
 }: ScheduleDialogProps): ReactNode {
   const t = useMessages(scheduleMessages);
   const { schedule } = useMessages(routeDetailMessages);
-  const common = useMessages(commonMessages);
   const language = useLanguage();
   const days = getSchedule(useCatalog(), [route.id]);
   return (
@@ -95,7 +94,6 @@ export function ScheduleDialog({
           : t.noTimetable
       }
       placement="bottom"
-      actions={[{ label: common.close, onPress: onDismiss }]}
       onDismiss={onDismiss}
     >
       {days.map((day) => (

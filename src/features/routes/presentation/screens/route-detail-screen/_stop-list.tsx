@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/core/components/card';
 import { OfflineBanner } from '@/core/components/offline-banner';
-import { BottomInset, SCREEN_CONTENT_STYLE } from '@/core/components/screen';
+import { BottomInset } from '@/core/components/screen';
 import { useVisibleIndexes } from '@/core/react/visible-indexes';
 import { useTheme } from '@/core/theme/theme';
-import { spacing } from '@/core/theme/tokens';
+import { radius, spacing } from '@/core/theme/tokens';
 import { usePullToRefresh } from '@/features/arrivals/presentation/use-pull-to-refresh';
 import type { Route, StopVisit } from '@/features/catalog/domain/models';
+import { listRouteVisits } from '@/features/catalog/domain/route-visits';
 import { AddToJourneyDialog } from '@/features/journeys/presentation/components/add-to-journey-dialog';
 import { JourneyDraftBar } from '@/features/journeys/presentation/components/journey-draft-bar';
 
@@ -38,47 +39,40 @@ export function StopList({
   const [initialScrollIndex] = useState(
     Math.max(0, selectedIndex - (isLargeText ? 0 : LEADING_STOP_COUNT))
   );
-  const visits = useMemo(
-    () =>
-      route.stopIds.map((stopId, stopIndex) => ({
-        routeId: route.id,
-        stopId,
-        stopIndex,
-      })),
-    [route]
-  );
+  const visits = useMemo(() => listRouteVisits(route), [route]);
 
   return (
     <>
       <View style={styles.banner}>
         <OfflineBanner />
       </View>
-      <FlashList
-        data={visits}
-        initialScrollIndex={initialScrollIndex}
-        keyExtractor={({ stopIndex }) => String(stopIndex)}
-        renderItem={({ item, index }) => (
-          <CardSegment
-            isFirst={index === 0}
-            isLast={index === visits.length - 1}
-            hasDivider={false}
-          >
-            <StopRow
-              visit={item}
-              routeVisits={visits}
-              isSelected={index === selectedIndex}
-              visibleIndexes={visibleIndexes}
-              onSelect={onSelect}
-              onAddToJourney={setJourneyVisit}
-              onStartAlert={onStartAlert}
-            />
-          </CardSegment>
-        )}
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
-        ListFooterComponent={BottomInset}
-        {...viewabilityProps}
-        {...refreshProps}
-      />
+      <View style={styles.list}>
+        <FlashList
+          data={visits}
+          initialScrollIndex={initialScrollIndex}
+          keyExtractor={({ stopIndex }) => String(stopIndex)}
+          renderItem={({ item, index }) => (
+            <CardSegment
+              isFirst={index === 0}
+              isLast={index === visits.length - 1}
+              hasDivider={false}
+            >
+              <StopRow
+                visit={item}
+                routeVisits={visits}
+                isSelected={index === selectedIndex}
+                visibleIndexes={visibleIndexes}
+                onSelect={onSelect}
+                onAddToJourney={setJourneyVisit}
+                onStartAlert={onStartAlert}
+              />
+            </CardSegment>
+          )}
+          ListFooterComponent={BottomInset}
+          {...viewabilityProps}
+          {...refreshProps}
+        />
+      </View>
       <JourneyDraftBar />
       {journeyVisit && (
         <AddToJourneyDialog
@@ -92,4 +86,12 @@ export function StopList({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.gutter },
+  // Keeps the card's top corners round while its rows scroll.
+  list: {
+    flex: 1,
+    marginHorizontal: spacing.gutter,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    overflow: 'hidden',
+  },
 });

@@ -11,6 +11,7 @@ import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 import type { Route } from '@/features/catalog/domain/models';
 import { getRoutePath } from '@/features/catalog/domain/route-geometry';
+import { listRouteVisits } from '@/features/catalog/domain/route-visits';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { formatOperators } from '@/features/catalog/presentation/catalog-labels';
 import { useLocationStore } from '@/features/location/presentation/location-context';
@@ -49,15 +50,7 @@ function RouteMap({
   const [requestedIndex, setRequestedIndex] = useState(stopIndex);
   const [focus, setFocus] = useState<MapFocus>();
 
-  const visits = useMemo(
-    () =>
-      route.stopIds.map((stopId, index) => ({
-        routeId: route.id,
-        stopId,
-        stopIndex: index,
-      })),
-    [route]
-  );
+  const visits = useMemo(() => listRouteVisits(route), [route]);
   const lines = useMemo(() => {
     const line = createRouteLine(catalog, { routeId: route.id });
     return line ? [line] : [];
