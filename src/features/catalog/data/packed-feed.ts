@@ -1,6 +1,10 @@
 import type { LocalizedText } from '@/core/i18n/language';
 
-import { compareStrings, createIndexMap } from '../domain/collections';
+import {
+  compareStrings,
+  createIndexMap,
+  mapValues,
+} from '../domain/collections';
 import type {
   Direction,
   FeedId,
@@ -61,15 +65,6 @@ export interface PackedFeed {
   readonly stops: PackedStops;
   readonly routes: PackedRoutes;
   readonly timetablesByRouteId?: Readonly<Record<string, string>>;
-}
-
-function mapValues<Input, Output>(
-  record: Readonly<Record<string, Input>>,
-  mapValue: (value: Input) => Output
-): Record<string, Output> {
-  return Object.fromEntries(
-    Object.entries(record).map(([key, value]) => [key, mapValue(value)])
-  );
 }
 
 function toMicrodegrees(degrees: number): number {

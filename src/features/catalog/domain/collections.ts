@@ -42,3 +42,13 @@ export function createIndexMap<Value>(
   values.forEach((value, index) => indexesByValue.set(value, index));
   return indexesByValue;
 }
+
+export function mapValues<Key extends string, Input, Output>(
+  record: Readonly<Partial<Record<Key, Input>>>,
+  mapValue: (value: Input, key: Key) => Output
+): Record<string, Output> {
+  const entries = Object.entries(record) as [Key, Input][];
+  return Object.fromEntries(
+    entries.map(([key, value]) => [key, mapValue(value, key)])
+  );
+}
