@@ -32,8 +32,6 @@ interface ArrivalRowProps {
   /** The row polls only while `index` is among `visibleIndexes`. */
   readonly visibleIndexes: VisibleIndexes;
   readonly index: number;
-  /** For a list that has no stop headings. */
-  readonly stopName?: string;
   readonly showsLaterBuses?: boolean;
 }
 
@@ -55,7 +53,6 @@ export const ArrivalRow = memo(function ArrivalRow({
   stopRoute: { routeGroup, route, visit },
   visibleIndexes,
   index,
-  stopName,
   showsLaterBuses = false,
 }: ArrivalRowProps): ReactNode {
   const language = useLanguage();
@@ -66,7 +63,6 @@ export const ArrivalRow = memo(function ArrivalRow({
   const note = useArrivalsNote(arrivals, visit);
   const spokenParts = [
     describeRouteGroup({ ...routeGroup, primaryRoute: route }, language),
-    stopName,
     useSpokenEtas(etas),
     note,
   ];
@@ -87,9 +83,6 @@ export const ArrivalRow = memo(function ArrivalRow({
       <AppText variant="rowTitle" weight={500}>
         {route.destName[language]}
       </AppText>
-      {stopName !== undefined && (
-        <AppText variant="secondary">{stopName}</AppText>
-      )}
       {laterEtas.length > 0 && <LaterBuses etas={laterEtas} />}
       {note !== null && <AppText variant="secondary">{note}</AppText>}
     </RouteRow>

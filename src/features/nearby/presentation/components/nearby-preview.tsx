@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, Divider } from '@/core/components/card';
 import { SectionTitle } from '@/core/components/section-title';
-import { useLanguage, useMessages } from '@/core/i18n/use-messages';
+import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
 import type { VisibleIndexes } from '@/core/react/visible-indexes';
 import { compareServiceStates } from '@/features/arrivals/domain/stop-routes';
@@ -14,6 +14,7 @@ import { useLocationStore } from '@/features/location/presentation/location-cont
 import { nearbyMessages } from '../i18n';
 import { useNearby } from '../use-nearby';
 import { NearbyEmptyState } from './nearby-empty-state';
+import { StopHeading } from './stop-heading';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -26,12 +27,11 @@ interface NearbyPreviewProps {
 /** The nearest routes that run now, as a section of Home. */
 export function NearbyPreview(visibility: NearbyPreviewProps): ReactNode {
   const t = useMessages(nearbyMessages);
-  const language = useLanguage();
   const nearby = useNearby();
   const isPicked = useLocationStore((state) => state.pickedPoint !== null);
   const rows = (nearby?.stops ?? [])
-    .flatMap(({ stopGroup, stopRoutes }) =>
-      stopRoutes.map((stopRoute) => ({ stopGroup, stopRoute }))
+    .flatMap((stop) =>
+      stop.stopRoutes.map((stopRoute) => ({ stop, stopRoute }))
     )
     .sort((first, second) =>
       compareServiceStates(first.stopRoute, second.stopRoute)
@@ -52,14 +52,16 @@ export function NearbyPreview(visibility: NearbyPreviewProps): ReactNode {
         <NearbyEmptyState nearby={nearby} />
       ) : (
         <Card>
-          {rows.map(({ stopGroup, stopRoute }, rowIndex) => (
+          {rows.map(({ stop, stopRoute }, rowIndex) => (
             <Fragment key={stopRoute.route.id}>
-              {rowIndex > 0 && <Divider />}
-              <ArrivalRow
-                stopRoute={stopRoute}
-                stopName={stopGroup.name[language]}
-                {...visibility}
-              />
+              {stop !== rows[rowIndex - 1]?.stop && (
+                <>
+                  {rowIndex > 0 && <Divider />}
+                  <StopHeading stop={stop} />
+                </>
+              )}
+              <Divider />
+              <ArrivalRow stopRoute={stopRoute} {...visibility} />
             </Fragment>
           ))}
         </Card>

@@ -18,11 +18,11 @@ import { MissingOperatorsBanner } from '@/features/catalog/presentation/componen
 
 import type { NearbyResult } from '../../../domain/find-nearby';
 import { NearbyEmptyState } from '../../components/nearby-empty-state';
+import { StopHeading } from '../../components/stop-heading';
 import { nearbyMessages } from '../../i18n';
 import { useNearby } from '../../use-nearby';
 import { createNearbyItems, type NearbyItem } from './_list-items';
 import { NearbySummary } from './_nearby-summary';
-import { StopHeading } from './_stop-heading';
 
 function NearbyList({
   nearby,

@@ -9,7 +9,7 @@ import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { createStyles, useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 
-import type { NearbyStop } from '../../../domain/find-nearby';
+import type { NearbyStop } from '../../domain/find-nearby';
 
 export function StopHeading({
   stop,
