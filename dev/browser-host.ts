@@ -12,20 +12,15 @@ const PHONE_FRAME_CSS = `
   @media (prefers-color-scheme: dark) { html { background: #05070a; } }
   body { max-width: ${PHONE_WIDTH}px; margin: 0 auto; transform: translateZ(0); }
   input { outline: none; }
+  /* On a phone a covered screen keeps its size, and so its scroll position. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
-/**
- * Makes the browser report a phone's width and text scale, which
- * react-native-web does not. Text grows only under mobile emulation.
- */
+/** Makes the browser report a phone's width and text scale. */
 function simulatePhone(fontScale = 1): void {
   const style = document.createElement('style');
   style.textContent = PHONE_FRAME_CSS;
   document.head.append(style);
-  document.documentElement.style.setProperty(
-    'text-size-adjust',
-    `${fontScale * 100}%`
-  );
 
   function overrideDimensions(): void {
     const dimensions = Dimensions.get('window');

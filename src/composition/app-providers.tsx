@@ -17,8 +17,10 @@ import { SettingsContext } from '@/features/settings/presentation/settings-conte
 import type { Stores } from './create-stores';
 import type { Dependencies } from './dependencies';
 
-export const [StoresContext, useStores] =
+const [StoresContext, useStores] =
   createRequiredContext<Stores>('StoresContext');
+
+export { useStores };
 
 interface AppProvidersProps {
   readonly dependencies: Dependencies;

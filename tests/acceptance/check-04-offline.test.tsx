@@ -21,7 +21,7 @@ it('keeps counting down in colour for the first minutes offline', async () => {
 
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   expect(getChipTexts()[0]).toBe('13m 00s');
-  expect(getChipFills()[0]).toBe(LIGHT_COLORS.ample.fill);
+  expect(getChipFills()[0]).toBe(LIGHT_COLORS.plenty.fill);
   expect(screen.queryByText(/Last updated/)).toBeNull();
 });
 

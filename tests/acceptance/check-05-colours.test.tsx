@@ -18,7 +18,7 @@ it('shows ETAs at 1, 5 and 12 min in red, amber and green', async () => {
   expect(getChipFills(within(row))).toEqual([
     LIGHT_COLORS.imminent.fill,
     LIGHT_COLORS.tight.fill,
-    LIGHT_COLORS.ample.fill,
+    LIGHT_COLORS.plenty.fill,
   ]);
 });
 

@@ -5,14 +5,14 @@ import {
   fixWorkBuses,
   getTapCount,
   saveAs,
-  tap,
+  tapButton,
 } from '../support/journey-actions';
 import { renderApp } from '../support/render-app';
 
 async function buildWorkJourney() {
   const app = await renderApp({ prepare: fixWorkBuses });
   await buildFirstWorkLeg();
-  await tap(/104 to Kennedy Town/);
+  await tapButton(/104 to Kennedy Town/);
   return app;
 }
 
@@ -41,7 +41,7 @@ it('shows the saved journey on Home with its transfer estimate', async () => {
 it('gives no distance warning for stops 150 m apart', async () => {
   await buildWorkJourney();
 
-  await tap('Save journey');
+  await tapButton('Save journey');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   expect(screen.queryByText(/apart/)).toBeNull();

@@ -4,7 +4,7 @@ import {
   buildFirstWorkLeg,
   listJourneyNames,
   pickStop,
-  tap,
+  tapButton,
   typeText,
 } from '../support/journey-actions';
 import { renderApp } from '../support/render-app';
@@ -13,8 +13,8 @@ async function startSavingFarTransfer() {
   const app = await renderApp();
   await buildFirstWorkLeg();
   await pickStop('Board at another stop', 'Poplar Street');
-  await tap(/281A to Kwong Yuen/);
-  await tap('Save journey');
+  await tapButton(/281A to Kwong Yuen/);
+  await tapButton('Save journey');
   return app;
 }
 
@@ -29,7 +29,7 @@ it('saves the journey if the rider accepts the walk', async () => {
   const { stores } = await startSavingFarTransfer();
 
   await typeText('Name', 'School');
-  await tap('Save anyway');
+  await tapButton('Save anyway');
 
   expect(listJourneyNames(stores)).toEqual(['School']);
 });

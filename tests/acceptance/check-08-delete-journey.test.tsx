@@ -3,15 +3,15 @@ import { screen } from 'expo-router/testing-library';
 import {
   listJourneyNames,
   renderWithJourneys,
-  tap,
+  tapButton,
 } from '../support/journey-actions';
 import { advanceTime, renderApp } from '../support/render-app';
 
 async function answerDeleteDialog(answer) {
   const app = await renderWithJourneys();
-  await tap(/^Work,/);
-  await tap('Delete journey');
-  await tap(answer);
+  await tapButton(/^Work,/);
+  await tapButton('Delete journey');
+  await tapButton(answer);
   return app;
 }
 

@@ -14,6 +14,9 @@ import { OnboardingScreen } from '@/features/home/presentation/screens/onboardin
 import { RideBarFrame } from '@/features/ride/presentation/components/ride-bar-frame';
 import { useSettingsStore } from '@/features/settings/presentation/settings-context';
 
+// A swipe back from anywhere on the screen would take over a pan of the map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootLayout(): ReactNode {
   const { colors, isDark } = useTheme();
   const isOnboarded = useSettingsStore((state) => state.settings.locationAsked);
@@ -32,7 +35,7 @@ export function RootLayout(): ReactNode {
         {/* Onboarding is not a route, so a deep link survives the first launch. */}
         {isOnboarded ? (
           <RideBarFrame>
-            <Stack screenOptions={{ headerShown: false }}>
+            <Stack screenOptions={SCREEN_OPTIONS}>
               <Stack.Screen name="(tabs)" />
               <Stack.Screen
                 name="ride"

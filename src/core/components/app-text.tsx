@@ -22,7 +22,11 @@ interface AppTextProps extends TextProps {
   readonly maxScale?: number;
 }
 
-/** All text in the app. It follows the system's text size up to 200%. */
+/**
+ * All text in the app. It follows the system's text size up to 200%, and applies
+ * that scale itself: Android 14 and later scale a line height less than its font
+ * size, which crowds and clips the lines.
+ */
 export function AppText({
   variant = 'body',
   weight,
@@ -36,7 +40,7 @@ export function AppText({
   const language = useLanguage();
   const token = TEXT_TOKENS[variant];
   const fontWeight = weight ?? token.weight;
-  const sizeFactor = Math.min(1, maxScale / fontScale);
+  const scale = Math.min(fontScale, maxScale);
 
   // Inter has no Chinese glyphs, and fallback glyphs would lose their weight.
   const font: TextStyle =
@@ -46,12 +50,12 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       style={[
         font,
         {
-          fontSize: token.fontSize * sizeFactor,
-          lineHeight: token.lineHeight * sizeFactor,
+          fontSize: token.fontSize * scale,
+          lineHeight: token.lineHeight * scale,
           color:
             color ??
             (variant === 'secondary' ? colors.secondaryText : colors.text),

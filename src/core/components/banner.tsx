@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../accessibility/use-announcement';
 import type { ColorPair, Colors } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
@@ -38,6 +39,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const { fill, text } = getBannerColors(colors, tone);
+  useAnnouncement(tone === 'warning' || tone === 'danger' ? title : undefined);
   const messageText = message !== undefined && (
     <AppText variant="secondary" color={tone === 'card' ? undefined : text}>
       {message}
@@ -54,7 +56,7 @@ export function Banner({
       <View style={[styles.row, isLargeText && styles.centered]}>
         <Icon glyph={glyph} color={text} />
         <View style={styles.text}>
-          <AppText variant="rowTitle" color={text} aria-live="polite">
+          <AppText variant="rowTitle" color={text}>
             {title}
           </AppText>
           {!isLargeText && messageText}

@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '../accessibility/use-announcement';
 import { useCore } from '../core-context';
 import { commonMessages } from '../i18n/common-messages';
 import { useLanguage, useMessages } from '../i18n/use-messages';
@@ -29,12 +30,13 @@ export function NoticeToast(): ReactNode {
   const text =
     typeof notice?.text === 'object' ? notice.text[language] : notice?.text;
 
+  useAnnouncement(text);
+
   useEffect(() => {
-    if (text !== undefined) AccessibilityInfo.announceForAccessibility(text);
     if (notice?.tone !== 'info') return;
     const timeout = setTimeout(dismissNotice, INFO_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [notice, text, dismissNotice]);
+  }, [notice, dismissNotice]);
 
   if (notice === null) return null;
   const isError = notice.tone === 'error';

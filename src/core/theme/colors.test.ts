@@ -34,13 +34,13 @@ function getWorstContrast(text, fill) {
 function listColorPairs(colors) {
   const surfaces = ['background', 'card', 'floating', 'track', 'thumb'];
   const textColors = ['text', 'secondaryText', 'accent', 'danger'];
-  const chips = ['imminent', 'tight', 'ample', 'stale'];
+  const chips = ['imminent', 'tight', 'plenty', 'stale'];
   return [
     ...surfaces.flatMap((surface) =>
       textColors.map((text) => [colors[text], colors[surface]])
     ),
     ...chips.map((chip) => [colors[chip].text, colors[chip].fill]),
-    ...[colors.imminent.fill, colors.tight.text, colors.ample.text].map(
+    ...[colors.imminent.fill, colors.tight.text, colors.plenty.text].map(
       (outlinedChipText) => [outlinedChipText, colors.card]
     ),
     ...[colors.accent, ...colors.legs].map((fill) => [colors.onAccent, fill]),

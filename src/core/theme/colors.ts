@@ -24,7 +24,7 @@ export interface Colors {
   readonly amber: string;
   readonly imminent: ColorPair;
   readonly tight: ColorPair;
-  readonly ample: ColorPair;
+  readonly plenty: ColorPair;
   readonly stale: ColorPair;
   /** One colour for each leg of a journey; text on it is `onAccent`. */
   readonly legs: readonly [string, string, string, string];
@@ -48,7 +48,7 @@ export const LIGHT_COLORS: Colors = {
   amber: '#E09600',
   imminent: { fill: '#B3261E', text: '#FFFFFF' },
   tight: { fill: '#FFE7AE', text: '#6B4300' },
-  ample: { fill: '#DCF3E3', text: '#11612F' },
+  plenty: { fill: '#DCF3E3', text: '#11612F' },
   stale: { fill: '#E7E9EE', text: '#565E6D' },
   legs: ['#2447D6', '#8A36C9', '#00727D', '#B02A78'],
 };
@@ -71,7 +71,7 @@ export const DARK_COLORS: Colors = {
   amber: '#FFD479',
   imminent: { fill: '#FF8A80', text: '#3A0905' },
   tight: { fill: '#43310A', text: '#FFD479' },
-  ample: { fill: '#12351F', text: '#86E0A4' },
+  plenty: { fill: '#12351F', text: '#86E0A4' },
   stale: { fill: '#2C3442', text: '#A4ADBD' },
   legs: ['#8FA8FF', '#D0A2F7', '#62D3DE', '#F79BCB'],
 };

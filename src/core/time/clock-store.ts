@@ -24,13 +24,13 @@ export function createClockStore(deviceStore: DeviceStore): ClockStore {
 
   return createStore<ClockState>()((set) => {
     const getNowMs = (): number => Date.now() + offsetMs;
-    const tick = (): void => set({ nowMs: getNowMs() });
+    const publishTime = (): void => set({ nowMs: getNowMs() });
 
     function updateInterval(): void {
       clearInterval(interval);
       if (!deviceStore.getState().isForeground) return;
-      tick();
-      interval = setInterval(tick, SECOND_MS);
+      publishTime();
+      interval = setInterval(publishTime, SECOND_MS);
     }
 
     return {

@@ -57,7 +57,7 @@ export function hasNoDepartures(arrivals: Arrivals, nowMs: number): boolean {
   );
 }
 
-/** Returns why times are missing, old or special, or null if nothing is amiss. */
+/** Returns why times are missing, old or special, or null for current times. */
 export function describeArrivalsStatus(
   arrivals: Arrivals,
   { nowMs, language }: LabelOptions

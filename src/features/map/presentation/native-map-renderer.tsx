@@ -39,7 +39,7 @@ function isGesture({
   return userInteraction && !(Platform.OS === 'android' && animated);
 }
 
-/** The event's own `center` is shifted by the safe area on iOS. */
+/** The event's own `center` moves with any content inset of the map. */
 function getViewCenter({
   bounds: [west, south, east, north],
 }: ViewStateChangeEvent): Coordinates {

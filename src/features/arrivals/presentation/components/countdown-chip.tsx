@@ -34,6 +34,8 @@ export type ChipSize = keyof typeof CHIP_METRICS;
 interface CountdownChipProps {
   readonly eta: Eta;
   readonly size?: ChipSize;
+  /** For a chip outside a row whose own label speaks the time. */
+  readonly isSpoken?: boolean;
 }
 
 function getChipColors(
@@ -41,7 +43,7 @@ function getChipColors(
   tone: Urgency | 'stale',
   { isScheduled }: Eta
 ): ColorPair {
-  const pair = colors[tone === 'plenty' ? 'ample' : tone];
+  const pair = colors[tone];
   if (!isScheduled) return pair;
   return {
     fill: 'transparent',
@@ -53,8 +55,9 @@ function getChipColors(
 export function CountdownChip({
   eta,
   size = 'medium',
+  isSpoken = false,
 }: CountdownChipProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const language = useLanguage();
   const t = arrivalsMessages[language];
   const settings = useSettingsStore((state) => state.settings);
@@ -72,7 +75,13 @@ export function CountdownChip({
     <AppText
       weight={fontSize === unitSize ? 600 : 700}
       color={text}
-      style={[styles.text, { fontSize, lineHeight: minuteSize * 1.2 }]}
+      style={[
+        styles.text,
+        {
+          fontSize: fontSize * fontScale,
+          lineHeight: minuteSize * fontScale * 1.2,
+        },
+      ]}
     >
       {content}
     </AppText>
@@ -81,7 +90,7 @@ export function CountdownChip({
   return (
     <View
       testID="countdown-chip"
-      accessible
+      accessible={isSpoken}
       role="timer"
       aria-label={describeEta(eta, { nowMs, language, settings })}
       style={[

@@ -13,6 +13,8 @@ interface EtaChipsProps {
   readonly target: ArrivalTarget;
   /** The size of each chip; its length limits how many are shown. */
   readonly sizes: readonly ChipSize[];
+  /** For chips outside a row whose own label speaks the times. */
+  readonly isSpoken?: boolean;
 }
 
 /** The next arrivals as chips that wrap, with a note or a loading state. */
@@ -20,6 +22,7 @@ export function EtaChips({
   arrivals,
   target,
   sizes,
+  isSpoken,
 }: EtaChipsProps): ReactNode {
   const etas = useUpcomingEtas(arrivals).slice(0, sizes.length);
   const note = useArrivalsNote(arrivals, target);
@@ -28,7 +31,12 @@ export function EtaChips({
       {etas.length > 0 && (
         <View style={styles.chips}>
           {etas.map((eta, index) => (
-            <CountdownChip key={index} eta={eta} size={sizes[index]} />
+            <CountdownChip
+              key={index}
+              eta={eta}
+              size={sizes[index]}
+              isSpoken={isSpoken}
+            />
           ))}
         </View>
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
 import { spacing } from '@/core/theme/tokens';
 
@@ -18,12 +19,13 @@ export function PickerSummary({
   detail,
 }: PickerSummaryProps): ReactNode {
   const { height } = useWindowDimensions();
+  useAnnouncement(title);
   return (
     <ScrollView
       style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
       contentContainerStyle={{ gap: spacing.xxs, paddingBottom: spacing.xs }}
     >
-      <AppText variant="rowTitle" maxScale={1.4} aria-live="polite">
+      <AppText variant="rowTitle" maxScale={1.4}>
         {title}
       </AppText>
       {Boolean(detail) && (

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
@@ -42,6 +42,7 @@ export function ThresholdRow({
 
   function changeValue(delta: number): void {
     void haptics.playSelection();
+    AccessibilityInfo.announceForAccessibility(formatValue(value + delta));
     void updateSettings({ [name]: value + delta });
   }
 
@@ -66,7 +67,7 @@ export function ThresholdRow({
           isDisabled={value <= min}
           onPress={() => changeValue(-step)}
         />
-        <AppText variant="rowTitle" aria-live="polite" style={styles.value}>
+        <AppText variant="rowTitle" style={styles.value}>
           {formatValue(value)}
         </AppText>
         <IconButton
