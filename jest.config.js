@@ -3,6 +3,9 @@ const {
   createPhoneProject,
 } = require('./tests/support/jest-projects');
 
+// A zone far from Hong Kong exposes any use of the phone's own time zone.
+process.env.TZ = 'Europe/London';
+
 module.exports = {
   // With a cold cache, the first render transforms every route.
   testTimeout: 120_000,

@@ -24,6 +24,7 @@ export default defineConfig({
   use: {
     baseURL: externalUrl ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    timezoneId: 'Europe/London',
     isMobile: true,
     hasTouch: true,
     launchOptions: {

@@ -90,6 +90,14 @@ test.describe('at 200% text on the smallest phone', () => {
     await expectIntactLayout(page);
   });
 
+  test('252B is whole in a list row', async ({ page }) => {
+    await openApp(page, '/search', { ...WORST_CASE, query: '252B' });
+    const routeNumber = page.getByTestId('route-number').first();
+    await expect(routeNumber).toHaveText('252B');
+    await expect(routeNumber).toBeInViewport({ ratio: 1 });
+    await expectIntactLayout(page);
+  });
+
   test('Home shows a whole countdown', async ({ page }) => {
     await openApp(page, '/', { ...WORST_CASE, journeys: 'sample' });
     await getChips(page).first().scrollIntoViewIfNeeded();

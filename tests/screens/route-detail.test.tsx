@@ -31,6 +31,17 @@ const NETWORK = {
       ],
     },
     { id: 'kmb-1-out-2', stopIds: STOP_IDS.slice(1) },
+    {
+      id: 'kmb-1-out-3',
+      stopIds: ['kmb-A', 'kmb-C', 'kmb-E'],
+      timetable: [
+        createTestBand({
+          weekdays: [1, 2, 3, 4, 5],
+          startMinute: 23 * 60,
+          endMinute: 24 * 60 + 45,
+        }),
+      ],
+    },
     { id: 'kmb-1-in-1', stopIds: [...STOP_IDS].reverse() },
     { id: 'kmb-15B-in-1', stopIds: ['kmb-A', 'kmb-missing', 'kmb-C'] },
   ],
@@ -112,8 +123,15 @@ it('has no direction toggle on a one-way route', async () => {
 it('switches to a special service', async () => {
   const { getPathname } = await openRoute('kmb-1-out-1');
   await pressControl('button', 'Services on this route');
-  await pressControl('radio', /Special/);
+  await pressControl('radio', /^kmb-B.*Special/);
   expect(getPathname()).toBe('/route/kmb-1-out-2');
+});
+
+it('says that a route without a timetable has no departures', async () => {
+  await openRoute('kmb-15B-in-1?stopIndex=0', ({ dependencies }) =>
+    dependencies.etaFeeds.fixEtas({ etas: [] })
+  );
+  expect(getSelectedLabel()).toMatch(/No scheduled departures$/);
 });
 
 it('keeps the numbering after a stop that has no record', async () => {
@@ -148,6 +166,12 @@ describe('schedule', () => {
     await openRoute('kmb-1-out-1');
     await pressControl('button', 'Schedule');
     expect(screen.getByText('0:30')).toBeOnTheScreen();
+  });
+
+  it('counts a variant between the same termini for the last bus', async () => {
+    await openRoute('kmb-1-out-1');
+    await pressControl('button', 'Schedule');
+    expect(screen.getByText('0:45')).toBeOnTheScreen();
   });
 
   it('says when no timetable is published', async () => {

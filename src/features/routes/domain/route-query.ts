@@ -3,7 +3,7 @@ import { object, string } from 'yup';
 import { normalizeRouteQuery } from '@/features/catalog/domain/route-search';
 
 /** No route number has over four characters; the margin allows for a typo. */
-export const MAX_ROUTE_QUERY_LENGTH = 8;
+const MAX_ROUTE_QUERY_LENGTH = 8;
 
 export const routeQuerySchema = object({
   query: string()

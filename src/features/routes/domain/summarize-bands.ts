@@ -32,10 +32,10 @@ function joinBands(
 export function summarizeBands(bands: readonly ScheduleBand[]): ScheduleBand[] {
   const summary: ScheduleBand[] = [];
   for (const band of bands) {
-    const previous = summary.at(-1);
-    const joined = previous && joinBands(previous, band);
-    if (joined) summary[summary.length - 1] = joined;
-    else summary.push(band);
+    // A special service's band can lie between two regular ones.
+    const joinedBands = summary.map((previous) => joinBands(previous, band));
+    const index = joinedBands.findIndex(Boolean);
+    summary[index === -1 ? summary.length : index] = joinedBands[index] ?? band;
   }
   return summary;
 }

@@ -13,14 +13,14 @@ import { routeDetailMessages } from './i18n';
 /**
  * Returns a line such as "≈ 2 stops away · $5.8 · about every 8 min".
  *
- * @param visitsSoFar - The route up to and including the stop. With none, the
+ * @param visitsThroughStop - The route up to and including the stop. With none, the
  * line is empty.
  */
-export function useStopFacts(visitsSoFar: readonly StopVisit[]): string {
+export function useStopFacts(visitsThroughStop: readonly StopVisit[]): string {
   const t = useMessages(routeDetailMessages);
   const catalog = useCatalog();
-  const visit = visitsSoFar.at(-1);
-  const routeArrivals = useArrivalsList(visitsSoFar, {
+  const visit = visitsThroughStop.at(-1);
+  const routeArrivals = useArrivalsList(visitsThroughStop, {
     scope: 'route',
     isVisible: false,
   });
@@ -32,8 +32,11 @@ export function useStopFacts(visitsSoFar: readonly StopVisit[]): string {
   );
   if (!visit) return '';
 
+  const routeIds = catalog
+    .getEquivalentVisits(visit)
+    .map(({ routeId }) => routeId);
   const fare = catalog.getFare(visit);
-  const headway = getHeadway(catalog, [visit.routeId], minuteMs);
+  const headway = getHeadway(catalog, routeIds, minuteMs);
   return [
     stopsAway !== null && t.stopsAway(stopsAway),
     fare !== undefined && formatFare(fare),

@@ -15,6 +15,7 @@ import {
 } from '@/features/catalog/domain/schedule';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 
+import { listEndToEndRouteIds } from '../../../domain/list-end-to-end-route-ids';
 import { summarizeBands } from '../../../domain/summarize-bands';
 import { routeDetailMessages, scheduleMessages } from '../../i18n';
 import { describeWeekdays } from '../../route-labels';
@@ -84,7 +85,8 @@ export function ScheduleDialog({
   const t = useMessages(scheduleMessages);
   const { schedule } = useMessages(routeDetailMessages);
   const language = useLanguage();
-  const days = getSchedule(useCatalog(), [route.id]);
+  const catalog = useCatalog();
+  const days = getSchedule(catalog, listEndToEndRouteIds(catalog, route));
   return (
     <Dialog
       title={`${route.number} · ${schedule}`}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
@@ -46,14 +47,9 @@ export function SelectedStop({
   const hasEtas = useUpcomingEtas(arrivals).length > 0;
   const facts = useStopFacts(routeVisits.slice(0, stopIndex + 1));
   const isLast = stopIndex === routeVisits.length - 1;
+  useAnnouncement(name);
   const nameText = (
-    <AppText
-      role="heading"
-      aria-live="polite"
-      variant="section"
-      weight={700}
-      maxScale={1.4}
-    >
+    <AppText role="heading" variant="section" weight={700} maxScale={1.4}>
       {name}
     </AppText>
   );
@@ -86,7 +82,12 @@ export function SelectedStop({
       {isLast && !hasEtas ? (
         <AppText variant="secondary">{lastStop}</AppText>
       ) : (
-        <EtaChips arrivals={arrivals} target={visit} sizes={CHIP_SIZES} />
+        <EtaChips
+          isSpoken
+          arrivals={arrivals}
+          target={visit}
+          sizes={CHIP_SIZES}
+        />
       )}
       <View>
         <AppText variant="rowTitle" weight={500}>

@@ -1,16 +1,17 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
+import { AppTextInput } from '@/core/components/app-text-input';
 import { Card } from '@/core/components/card';
 import { Icon } from '@/core/components/icon';
 import { IconButton } from '@/core/components/icon-button';
 import { useMessages } from '@/core/i18n/use-messages';
 import { createStyles, useTheme } from '@/core/theme/theme';
-import { MAX_FONT_SCALE, spacing } from '@/core/theme/tokens';
-import { FONT_FAMILIES, TEXT_TOKENS } from '@/core/theme/typography';
+import { spacing } from '@/core/theme/tokens';
 
 import { searchMessages } from '../../i18n';
 
@@ -32,27 +33,25 @@ export function SearchField({
   children,
 }: SearchFieldProps): ReactNode {
   const t = useMessages(searchMessages);
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const placeholderVariant = isLargeText ? 'caption' : 'rowTitle';
+  useAnnouncement(errorText);
   const styles = useStyles();
   return (
     <View style={styles.frame}>
       <Card style={styles.field}>
         <Icon glyph={Search} color={colors.secondaryText} />
-        <TextInput
+        <AppTextInput
           testID="route-search-input"
           aria-label={t.routeNumber}
           placeholder={t.routeNumber}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
           value={value}
           onChangeText={onChange}
           onFocus={onFocus}
           showSoftInputOnFocus={false}
           autoCapitalize="characters"
-          autoCorrect={false}
-          autoComplete="off"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, value === '' && styles.placeholder]}
+          variant={value === '' ? placeholderVariant : 'routeNumber'}
+          weight={value === '' ? 400 : 700}
         />
         {value !== '' && (
           <IconButton
@@ -73,7 +72,7 @@ export function SearchField({
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(() => ({
   frame: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
@@ -85,18 +84,5 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 54,
-    paddingVertical: spacing.xs,
-    color: colors.text,
-    fontFamily: FONT_FAMILIES[700],
-    fontSize: TEXT_TOKENS.routeNumber.fontSize,
-  },
-  placeholder: {
-    fontFamily: FONT_FAMILIES[400],
-    fontSize: TEXT_TOKENS[isLargeText ? 'caption' : 'rowTitle'].fontSize,
   },
 }));
