@@ -44,13 +44,13 @@ export function scoreLeg(
 }
 
 export function addScores(first: Score, second: Score): Score {
-  const add = (name: keyof Score) => first[name] + second[name];
+  const sumCounts = (name: keyof Score) => first[name] + second[name];
   return {
-    legCount: add('legCount'),
-    earlyPromptCount: add('earlyPromptCount'),
-    missedPromptCount: add('missedPromptCount'),
-    duplicatePromptCount: add('duplicatePromptCount'),
-    missedArrivalCount: add('missedArrivalCount'),
+    legCount: sumCounts('legCount'),
+    earlyPromptCount: sumCounts('earlyPromptCount'),
+    missedPromptCount: sumCounts('missedPromptCount'),
+    duplicatePromptCount: sumCounts('duplicatePromptCount'),
+    missedArrivalCount: sumCounts('missedArrivalCount'),
   };
 }
 

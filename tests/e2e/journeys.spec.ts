@@ -8,7 +8,7 @@ import {
 
 const LONG_NAME = 'W'.repeat(30);
 
-function press(page, name, role = 'button') {
+function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name }).first().click();
 }
 
@@ -24,10 +24,10 @@ async function scrollAndPress(page, name, role = 'button') {
 }
 
 async function pickStop(page, control, stopName) {
-  await press(page, control);
+  await pressControl(page, control);
   await page.keyboard.type(stopName);
   await expectIntactLayout(page);
-  await press(page, new RegExp(`^${stopName}`));
+  await pressControl(page, new RegExp(`^${stopName}`));
 }
 
 test('builds a two-leg journey with the largest text on the smallest phone', async ({
@@ -39,27 +39,27 @@ test('builds a two-leg journey with the largest text on the smallest phone', asy
   await scrollAndPress(page, /^KMB 1A to Star Ferry/);
   await expectIntactLayout(page);
 
-  await press(page, 'Change where to get off');
+  await pressControl(page, 'Change where to get off');
   await expectIntactLayout(page);
   await scrollAndPress(page, /^Nelson Street/, 'radio');
   await scrollAndPress(page, /104 to Kennedy Town/);
   await expectIntactLayout(page);
 
-  await press(page, 'Save journey');
+  await pressControl(page, 'Save journey');
   await page.getByLabel('Name', { exact: true }).fill(`${LONG_NAME}W`);
-  await press(page, /^Save$/);
+  await pressControl(page, /^Save$/);
   await expect(page.getByText(/30 characters or fewer/)).toBeVisible();
   await expectIntactLayout(page);
 
   await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
-  await press(page, /^Save$/);
+  await pressControl(page, /^Save$/);
   await expect(
     page.getByRole('button', { name: `${LONG_NAME}, 1A, 104` })
   ).toBeVisible();
   await expect(page.getByText(/^Saved/)).toBeHidden();
   await expectIntactLayout(page);
 
-  await press(page, `${LONG_NAME}, 1A, 104`);
+  await pressControl(page, `${LONG_NAME}, 1A, 104`);
   await expect(page.getByRole('heading', { name: LONG_NAME })).toBeVisible();
   await expectIntactLayout(page);
 });
@@ -68,9 +68,9 @@ test('keeps the name and Save in view above an open keyboard', async ({
   page,
 }) => {
   await openApp(page, '/', { width: 320, height: 568, journeys: 'sample' });
-  await press(page, /^Work,/);
-  await press(page, 'Edit journey');
-  await press(page, 'Save journey');
+  await pressControl(page, /^Work,/);
+  await pressControl(page, 'Edit journey');
+  await pressControl(page, 'Save journey');
 
   // The height that a keyboard leaves.
   await page.setViewportSize({ width: 320, height: 300 });
@@ -106,12 +106,12 @@ test('lays out the draft dialog and bar with the largest text', async ({
   page,
 }) => {
   await openApp(page, '/route/kmb-1A-out-1', WORST_CASE);
-  await press(page, 'Add to journey');
-  await press(page, 'Get off here');
+  await pressControl(page, 'Add to journey');
+  await pressControl(page, 'Get off here');
   await expect(page.getByText(/where you get on first/)).toBeVisible();
   await expectIntactLayout(page);
 
-  await press(page, 'Board here');
+  await pressControl(page, 'Board here');
 
   await expect(
     page.getByRole('button', { name: 'Choose where to get off' })

@@ -9,7 +9,7 @@ import { getRouteNumbers } from '../support/countdown-chips';
 import {
   listJourneyNames,
   pickStop,
-  tap,
+  tapButton,
   typeText,
 } from '../support/journey-actions';
 import { createLegs } from '../support/journey-network';
@@ -30,13 +30,13 @@ async function openBuilder(legCount = 0, options = {}) {
   await act(() =>
     draftStore.getState().setDraft(createDraft({ id: 'draft', legs }))
   );
-  await tap('New journey');
+  await tapButton('New journey');
   return app;
 }
 
 async function openNameForm() {
   const app = await openBuilder(1);
-  await tap('Save journey');
+  await tapButton('Save journey');
   return app;
 }
 
@@ -57,10 +57,10 @@ describe('stop picker', () => {
     'finds a stop by the name %j',
     async (query) => {
       await openBuilder();
-      await tap(/^From,/);
+      await tapButton(/^From,/);
 
       await typeText(QUERY_LABEL, query);
-      await tap(/^Nelson Street/);
+      await tapButton(/^Nelson Street/);
 
       expectOrigin('Nelson Street, Mong Kok');
     }
@@ -68,40 +68,40 @@ describe('stop picker', () => {
 
   it('offers nearby stops before anything is typed', async () => {
     await openBuilder();
-    await tap(/^From,/);
+    await tapButton(/^From,/);
 
-    await tap(/^Shantung Street/);
+    await tapButton(/^Shantung Street/);
 
     expectOrigin('Shantung Street, Mong Kok');
   });
 
   it('picks a stop from a route', async () => {
     await openBuilder();
-    await tap(/^From,/);
+    await tapButton(/^From,/);
 
     await typeText(QUERY_LABEL, '１ａ');
-    await tap(/1A to Star Ferry/);
-    await tap('Hiu Lai Court', 'radio');
+    await tapButton(/1A to Star Ferry/);
+    await tapButton('Hiu Lai Court', 'radio');
 
     expectOrigin('Hiu Lai Court');
   });
 
   it('picks a stop on the map', async () => {
     const { stores } = await openBuilder();
-    await tap(/^From,/);
+    await tapButton(/^From,/);
 
-    await tap('Choose on the map');
+    await tapButton('Choose on the map');
     await pressMapMarker(
       stores.catalogStore.getState().catalog.getStop('kmb-landmark1')
     );
-    await tap('Choose this stop');
+    await tapButton('Choose this stop');
 
     expectOrigin('The Landmark');
   });
 
   it('says what to try when nothing matches', async () => {
     await openBuilder();
-    await tap(/^From,/);
+    await tapButton(/^From,/);
 
     await typeText(QUERY_LABEL, 'zzz (');
 
@@ -113,7 +113,7 @@ describe('stop picker', () => {
     dependencies.locationProvider.permission = 'denied';
     await openBuilder(0, { dependencies });
 
-    await tap(/^From,/);
+    await tapButton(/^From,/);
 
     expect(screen.getByText('Search for a stop')).toBeOnTheScreen();
     expect(screen.getByText('Choose on the map')).toBeOnTheScreen();
@@ -121,9 +121,9 @@ describe('stop picker', () => {
 
   it('keeps the query on the way back from a route', async () => {
     await openBuilder();
-    await tap(/^From,/);
+    await tapButton(/^From,/);
     await typeText(QUERY_LABEL, '1A');
-    await tap(/1A to Star Ferry/);
+    await tapButton(/1A to Star Ferry/);
 
     await goBackWithSystem();
 
@@ -145,7 +145,7 @@ describe('legs', () => {
   it('asks for a bus before saving', async () => {
     await openBuilder();
 
-    await tap('Save journey');
+    await tapButton('Save journey');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/at least one bus/);
   });
@@ -153,7 +153,7 @@ describe('legs', () => {
   it('refuses a fifth leg and keeps the four', async () => {
     await openBuilder(4);
 
-    await tap('Add another bus');
+    await tapButton('Add another bus');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 4 buses/);
     expect(getRouteNumbers()).toHaveLength(4);
@@ -162,7 +162,7 @@ describe('legs', () => {
   it('offers the routes between the stops of a removed leg', async () => {
     await openBuilder(1);
 
-    await tap('Remove 1A');
+    await tapButton('Remove 1A');
 
     expect(
       screen.getByText('First bus from Kowloon Bay Station')
@@ -181,7 +181,7 @@ describe('name form', () => {
     const { stores } = await openNameForm();
 
     await typeText('Name', name);
-    await tap('Save');
+    await tapButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
@@ -192,7 +192,7 @@ describe('name form', () => {
     await openNameForm();
 
     await typeText('Name', '<b>返屋企</b> 👨‍👩‍👧 {{x}}');
-    await tap('Save');
+    await tapButton('Save');
 
     expect(screen.getByText('<b>返屋企</b> 👨‍👩‍👧 {{x}}')).toBeOnTheScreen();
   });
@@ -201,7 +201,7 @@ describe('name form', () => {
     await openBuilder(1);
     await pickStop(/^To,/, 'The Landmark');
 
-    await tap('Save journey');
+    await tapButton('Save journey');
 
     expect(screen.getByText(/ends before The Landmark/)).toBeOnTheScreen();
   });
@@ -233,7 +233,7 @@ describe('name form', () => {
     await typeText('Name', 'Work');
     dependencies.storage.isFull = true;
 
-    await tap('Save');
+    await tapButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Work');
@@ -242,10 +242,10 @@ describe('name form', () => {
   it('saves on a second attempt after a failed write', async () => {
     const { dependencies, stores } = await openNameForm();
     dependencies.storage.isFull = true;
-    await tap('Save');
+    await tapButton('Save');
     dependencies.storage.isFull = false;
 
-    await tap('Save');
+    await tapButton('Save');
 
     expect(listJourneyNames(stores)).toHaveLength(1);
   });
@@ -261,7 +261,7 @@ describe('name form', () => {
       }
     });
 
-    await tap('Save');
+    await tapButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 50 journeys/);
   });
@@ -271,7 +271,7 @@ describe('name form', () => {
     await typeText('Name', 'Gym');
 
     await goBackWithSystem();
-    await tap('Save journey');
+    await tapButton('Save journey');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gym');
   });
@@ -287,7 +287,7 @@ describe('leaving', () => {
   });
 
   it.each([
-    ['the back button', () => tap('Back')],
+    ['the back button', () => tapButton('Back')],
     ['the system’s back action', goBackWithSystem],
   ])('asks first on %s', async (_, goBack) => {
     const { getPathname } = await openBuilder(1);
@@ -306,9 +306,9 @@ describe('leaving', () => {
     'answers "%s" by going to %s with %d legs kept',
     async (answer, pathname, legCount) => {
       const { getPathname, stores } = await openBuilder(1);
-      await tap('Back');
+      await tapButton('Back');
 
-      await tap(answer);
+      await tapButton(answer);
 
       expect(getPathname()).toBe(pathname);
       expect(stores.draftStore.getState().draft.legs).toHaveLength(legCount);

@@ -8,7 +8,7 @@ import {
   fixBusMinutes,
   listJourneyNames,
   renderWithJourneys,
-  tap,
+  tapButton,
 } from '../support/journey-actions';
 import { advanceTime, renderApp } from '../support/render-app';
 
@@ -102,7 +102,7 @@ it('re-renders only the countdowns on a tick', async () => {
 it('starts a ride', async () => {
   const { getPathname } = await renderWithJourneys();
 
-  await tap('Start ride: Work');
+  await tapButton('Start ride: Work');
 
   expect(getPathname()).toBe('/ride');
 });
@@ -110,8 +110,8 @@ it('starts a ride', async () => {
 it('keeps a new order after a restart', async () => {
   const { dependencies } = await renderWithJourneys();
 
-  await tap('Reorder journeys');
-  await tap('Move Work down');
+  await tapButton('Reorder journeys');
+  await tapButton('Move Work down');
   const { stores } = await renderApp({ dependencies });
 
   expect(listJourneyNames(stores)).toEqual(['Mum’s', 'Work']);

@@ -11,7 +11,7 @@ import {
   listJourneyNames,
   renderWithJourneys,
   saveAs,
-  tap,
+  tapButton,
 } from '../support/journey-actions';
 import {
   changeRoute,
@@ -23,7 +23,7 @@ import { advanceTime, renderApp } from '../support/render-app';
 
 async function openWork() {
   const app = await renderWithJourneys();
-  await tap(/^Work,/);
+  await tapButton(/^Work,/);
   return app;
 }
 
@@ -109,7 +109,7 @@ it('draws both legs and the walk on the map', async () => {
 it('starts a ride', async () => {
   const { getPathname } = await openWork();
 
-  await tap('Start ride');
+  await tapButton('Start ride');
 
   expect(getPathname()).toBe('/ride');
 });
@@ -118,8 +118,8 @@ it('stays open and reports a deletion that fails', async () => {
   const { dependencies, getPathname } = await openWork();
   dependencies.storage.isFull = true;
 
-  await tap('Delete journey');
-  await tap('Delete');
+  await tapButton('Delete journey');
+  await tapButton('Delete');
 
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(getPathname()).toBe('/journey/sample-work');
@@ -129,8 +129,8 @@ describe('editing', () => {
   it('keeps the journey’s own name and returns to it', async () => {
     const { stores, getPathname } = await openWork();
 
-    await tap('Edit journey');
-    await tap('Remove 104');
+    await tapButton('Edit journey');
+    await tapButton('Remove 104');
     await saveAs('Work');
 
     expect(getJourneys(stores)[0]).toMatchObject({
@@ -143,10 +143,10 @@ describe('editing', () => {
   it('leaves the journey as it was when the changes are discarded', async () => {
     const { stores } = await openWork();
 
-    await tap('Edit journey');
-    await tap('Remove 104');
-    await tap('Back');
-    await tap('Discard');
+    await tapButton('Edit journey');
+    await tapButton('Remove 104');
+    await tapButton('Back');
+    await tapButton('Discard');
 
     expect(getJourneys(stores)[0].legs).toHaveLength(2);
   });
@@ -155,10 +155,10 @@ describe('editing', () => {
 it('duplicates the journey with another alight stop', async () => {
   const { stores } = await openWork();
 
-  await tap('Duplicate');
-  await tap(/^Luard Road/, 'radio');
-  await tap('Save journey');
-  await tap('Save');
+  await tapButton('Duplicate');
+  await tapButton(/^Luard Road/, 'radio');
+  await tapButton('Save journey');
+  await tapButton('Save');
 
   expect(listJourneyNames(stores)).toEqual(['Work', 'Mum’s', 'Work (2)']);
   expect(getJourneys(stores)[2].destStopId).toBe('kmb-luardRoad1');
@@ -168,9 +168,9 @@ describe('reversing', () => {
   it('saves the way back as a new journey', async () => {
     const { stores } = await openWork();
 
-    await tap('Reverse');
-    await tap('Save journey');
-    await tap('Save');
+    await tapButton('Reverse');
+    await tapButton('Save journey');
+    await tapButton('Save');
 
     expect(getJourneys(stores)[2]).toMatchObject({
       name: 'Work (return)',
@@ -181,7 +181,7 @@ describe('reversing', () => {
   it('names the route that has no return trip', async () => {
     await openOnNetwork(JOURNEY_NETWORK);
 
-    await tap('Reverse');
+    await tapButton('Reverse');
 
     expect(screen.getByText(/^Route 2 has no return trip/)).toBeOnTheScreen();
   });
@@ -202,7 +202,7 @@ describe('after a route has gone', () => {
   it('marks the journey on Home', async () => {
     await openOnNetwork(network);
 
-    await tap('Back');
+    await tapButton('Back');
 
     expect(
       screen.getByRole('button', { name: /^Work,.*Needs repair/ })
@@ -212,8 +212,8 @@ describe('after a route has gone', () => {
   it('opens the builder at that leg, and saves its replacement', async () => {
     const { stores } = await openOnNetwork(network);
 
-    await tap('Repair journey');
-    await tap(/^Citybus 22 .*Stops at ctb-I/);
+    await tapButton('Repair journey');
+    await tapButton(/^Citybus 22 .*Stops at ctb-I/);
     await saveAs('Work');
 
     expect(getJourneys(stores)).toMatchObject([
@@ -240,7 +240,7 @@ it.each(['/journey/unknown', '/journey/__proto__/edit?mode=reverse'])(
     const { getPathname } = await renderApp({ initialUrl });
 
     expect(screen.getByText('Journey not found')).toBeOnTheScreen();
-    await tap('Go to Home');
+    await tapButton('Go to Home');
 
     expect(getPathname()).toBe('/');
   }

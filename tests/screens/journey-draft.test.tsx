@@ -2,7 +2,11 @@ import { screen } from 'expo-router/testing-library';
 
 import { createFakeDependencies } from '../../dev/create-fake-dependencies';
 import { createTestBundledCatalog } from '../support/create-test-catalog';
-import { getTapCount, longPressStop, tap } from '../support/journey-actions';
+import {
+  getTapCount,
+  longPressStop,
+  tapButton,
+} from '../support/journey-actions';
 import { JOURNEY_NETWORK } from '../support/journey-network';
 import { advanceTime, renderApp } from '../support/render-app';
 
@@ -23,7 +27,7 @@ async function openRouteDetail() {
 
 async function chooseAtStop(stopIndex, action) {
   await longPressStop(stopIndex);
-  await tap(action);
+  await tapButton(action);
 }
 
 it('saves a one-leg journey in at most 6 taps with long presses', async () => {
@@ -31,7 +35,7 @@ it('saves a one-leg journey in at most 6 taps with long presses', async () => {
 
   await chooseAtStop(1, 'Board here');
   await chooseAtStop(3, 'Get off here');
-  await tap('Save');
+  await tapButton('Save');
 
   expect(stores.journeysStore.getState().journeys).toMatchObject(STOP_B_TO_D);
   expect(getPathname()).toBe('/');
@@ -41,12 +45,12 @@ it('saves a one-leg journey in at most 6 taps with long presses', async () => {
 it('saves a one-leg journey in at most 6 taps with visible buttons', async () => {
   const { stores } = await openRouteDetail();
 
-  await tap(/^Stop 2, kmb-B/);
-  await tap('Add to journey');
-  await tap('Board here');
-  await tap('Choose where to get off');
-  await tap(/^kmb-D/, 'radio');
-  await tap('Save');
+  await tapButton(/^Stop 2, kmb-B/);
+  await tapButton('Add to journey');
+  await tapButton('Board here');
+  await tapButton('Choose where to get off');
+  await tapButton(/^kmb-D/, 'radio');
+  await tapButton('Save');
 
   expect(stores.journeysStore.getState().journeys).toMatchObject(STOP_B_TO_D);
   expect(getTapCount()).toBeLessThanOrEqual(6);
@@ -78,7 +82,7 @@ it('refuses an alight stop of the opposite direction', async () => {
   await openRouteDetail();
   await chooseAtStop(0, 'Board here');
 
-  await tap(/kmb-A2/, 'radio');
+  await tapButton(/kmb-A2/, 'radio');
   await chooseAtStop(3, 'Get off here');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/isn’t on the route/);
@@ -88,7 +92,7 @@ it('removes the bar when the draft is discarded', async () => {
   await openRouteDetail();
   await chooseAtStop(0, 'Board here');
 
-  await tap('Discard this journey');
+  await tapButton('Discard this journey');
 
   expect(screen.queryByText(/^Boarding at/)).toBeNull();
 });

@@ -23,7 +23,7 @@ export function getTapCount() {
 }
 
 /** Presses the first control that has `name`. */
-export async function tap(name: string | RegExp, role = 'button') {
+export async function tapButton(name: string | RegExp, role = 'button') {
   tapCount += 1;
   fireEvent.press(screen.getAllByRole(role, { name })[0]);
   await advanceTime(SETTLE_MS);
@@ -48,20 +48,20 @@ export async function typeText(label: string, text: string) {
 
 /** Opens the stop picker with `control`, and picks the stop named `stopName`. */
 export async function pickStop(control: string | RegExp, stopName: string) {
-  await tap(control);
+  await tapButton(control);
   await typeText('Stop name or route number', stopName);
-  await tap(new RegExp(`^${stopName}`));
+  await tapButton(new RegExp(`^${stopName}`));
 }
 
 /** From Home, builds 1A from Kowloon Bay to Nelson Street, towards The Landmark. */
 export async function buildFirstWorkLeg() {
-  await tap('New journey');
+  await tapButton('New journey');
   await pickStop(/^From,/, 'Kowloon Bay Station');
   await pickStop(/^To,/, 'The Landmark');
-  await tap(/1A to Star Ferry/);
-  await tap('Change where to get off');
+  await tapButton(/1A to Star Ferry/);
+  await tapButton('Change where to get off');
   await scrollList(640);
-  await tap(/^Nelson Street/, 'radio');
+  await tapButton(/^Nelson Street/, 'radio');
 }
 
 export async function scrollList(offset: number) {
@@ -76,9 +76,9 @@ export async function scrollList(offset: number) {
 }
 
 export async function saveAs(name: string) {
-  await tap('Save journey');
+  await tapButton('Save journey');
   await typeText('Name', name);
-  await tap(/^Save/);
+  await tapButton(/^Save/);
 }
 
 /** Fixes the buses of a route, in minutes from `NOW_MS`. */

@@ -270,7 +270,7 @@ export function alightAtVisit(
   });
 }
 
-/** Opens a gap after the last leg, and forgets a destination it has reached. */
+/** Opens a gap after the last leg, and clears a destination it has reached. */
 export function extendDraft(
   draft: JourneyDraft
 ): Result<JourneyDraft, DraftError> {

@@ -146,11 +146,11 @@ describe('without ETAs', () => {
     expect(second).toMatchObject({ boardAtMs: getTimeMs(40) });
   });
 
-  it('believes the feed over the timetable during service hours', () => {
+  it('prefers the feed to the timetable during service hours', () => {
     expect(estimateTransfer(createArrivals([]))[1]).toEqual({ kind: 'noBus' });
   });
 
-  it('believes the operator’s remark over the timetable', () => {
+  it('prefers the operator’s remark to the timetable', () => {
     const remark = { en: 'Typhoon', 'zh-Hant': '颱風', 'zh-Hans': '台风' };
     const timetable = [createTestBand({ startMinute: 520 })];
 

@@ -54,7 +54,7 @@ function createTimedLeg(
   };
 }
 
-function explainMissingBus({ status }: Arrivals): UntimedLeg {
+function createUntimedLeg({ status }: Arrivals): UntimedLeg {
   if (status === 'loading') return { kind: 'loading' };
   return { kind: status === 'loaded' ? 'noBus' : 'unavailable' };
 }
@@ -76,7 +76,7 @@ export function estimateJourney({
     if (transfer === null) {
       return firstEta
         ? createTimedLeg(leg, firstEta, null)
-        : explainMissingBus(arrivals);
+        : createUntimedLeg(arrivals);
     }
 
     const previous = estimates[legIndex - 1];
@@ -96,7 +96,7 @@ export function estimateJourney({
         : undefined);
     return eta && Date.parse(eta.arrivalAt) <= endMs
       ? createTimedLeg(leg, eta, startMs)
-      : explainMissingBus(arrivals);
+      : createUntimedLeg(arrivals);
   }
 
   legs.forEach((leg, legIndex) => estimates.push(estimateLeg(leg, legIndex)));

@@ -15,7 +15,10 @@ import type { JourneyLeg } from './models';
 const RETURN_STOP_RADIUS_METERS = 500;
 
 /** Both ends of a short leg are within the radius of rides in either direction. */
-function leadsBack(returnLeg: JourneyLeg, { boardStop }: JourneyLeg): boolean {
+function isReturnDirection(
+  returnLeg: JourneyLeg,
+  { boardStop }: JourneyLeg
+): boolean {
   return (
     getDistanceMeters(returnLeg.alightStop, boardStop) <
     getDistanceMeters(returnLeg.boardStop, boardStop)
@@ -36,7 +39,8 @@ function findReturnLeg(
     to: getBoardStop(leg),
     radiusMeters: RETURN_STOP_RADIUS_METERS,
   }).filter(
-    (match) => hasSimilarRideTime(match.leg, leg) && leadsBack(match.leg, leg)
+    (match) =>
+      hasSimilarRideTime(match.leg, leg) && isReturnDirection(match.leg, leg)
   );
   const regularMatches = matches.filter(
     (match) => match.leg.routeId === returnGroup?.primaryRoute.id

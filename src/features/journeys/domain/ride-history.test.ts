@@ -41,7 +41,7 @@ it.each([0, -1, NaN, Infinity])('ignores a ride time of %d', (minutes) => {
   expect(estimateAfterRides([minutes])[0]).toBe(3);
 });
 
-it('forgets the least recently ridden leg past the limit', () => {
+it('evicts the least recently ridden leg past the limit', () => {
   let history = addRideTime([], riddenLeg, 7);
   for (let index = 0; index < MAX_HISTORY_LEG_COUNT; index++) {
     history = addRideTime(history, { ...riddenLeg, routeId: `r${index}` }, 5);

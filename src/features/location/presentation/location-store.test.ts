@@ -35,7 +35,7 @@ it('stops watching in the background', async () => {
   expect(getCenter()).toEqual(getTestPosition(0));
 });
 
-it('forgets the position when permission is revoked in the background', async () => {
+it('clears the position when permission is revoked in the background', async () => {
   const { locationProvider, deviceMonitor, getCenter } =
     await startLocationStore();
   deviceMonitor.setForeground(false);

@@ -8,7 +8,12 @@ import {
   moveByStops,
   moveToRouteStop,
 } from './manual-progress';
-import type { RideContext, RideEvent, RideSession, RideUpdate } from './models';
+import type {
+  RideEnvironment,
+  RideEvent,
+  RideSession,
+  RideUpdate,
+} from './models';
 import { announceDuePrompt } from './prompts';
 import { createUpdate, isRideActive } from './ride-session';
 import { synchronizeSession } from './synchronize-session';
@@ -19,7 +24,7 @@ const MAX_RIDE_DURATION_MS = 3 * HOUR_MS;
 export function advanceRide(
   previousSession: RideSession,
   event: RideEvent,
-  context: RideContext
+  context: RideEnvironment
 ): RideUpdate {
   if (!isRideActive(previousSession)) return createUpdate(previousSession);
 

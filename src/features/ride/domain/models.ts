@@ -106,7 +106,7 @@ export type PromptThresholds = Pick<
   'promptStopsBefore' | 'promptMeters'
 >;
 
-export interface RideContext {
+export interface RideEnvironment {
   readonly catalog: Catalog;
   readonly thresholds: PromptThresholds;
   readonly nowMs: number;

@@ -52,7 +52,7 @@ function findDuePrompt(
   }
 
   const isFar = distanceMeters > ADVANCE_NOTICE_METERS;
-  // On a leg of so few stops, the notice would come as the rider sits down.
+  // On a leg of so few stops, the notice would come at boarding.
   const isDeferred = isFar && path.stops.length - 1 <= promptStopsBefore;
   const isStopCountDue =
     remainingStopCount <= promptStopsBefore &&

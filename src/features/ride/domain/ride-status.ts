@@ -3,7 +3,7 @@ import { getPositionAtOffset } from '@/features/catalog/domain/route-geometry';
 import type { JourneyLeg } from '@/features/journeys/domain/models';
 
 import { getRemainingStops, type LegStop } from './leg-path';
-import type { RideContext, RideSession } from './models';
+import type { RideEnvironment, RideSession } from './models';
 import { ADVANCE_NOTICE_METERS } from './prompts';
 import { getCurrentLeg, hasPromptFired } from './ride-session';
 import { synchronizeSession } from './synchronize-session';
@@ -54,7 +54,7 @@ export interface RideStatus {
 
 export function getRideStatus(
   storedSession: RideSession,
-  context: Pick<RideContext, 'catalog' | 'nowMs'>
+  context: Pick<RideEnvironment, 'catalog' | 'nowMs'>
 ): RideStatus {
   const { session, path } = synchronizeSession(storedSession, context);
   const { legs, legIndex } = session;

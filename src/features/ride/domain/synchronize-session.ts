@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/core/time/durations';
 
 import { getLegPath, type LegPath } from './leg-path';
-import type { RideContext, RideSession } from './models';
+import type { RideEnvironment, RideSession } from './models';
 import { getCurrentLeg, isRideActive, updateLegState } from './ride-session';
 import { INITIAL_TRACKING } from './tracking/track-fix';
 
@@ -11,7 +11,7 @@ const MAX_EVENT_INTERVAL_MS = MINUTE_MS;
 /** Brings `session` up to date with the clock and the catalog. */
 export function synchronizeSession(
   session: RideSession,
-  { catalog, nowMs }: Pick<RideContext, 'catalog' | 'nowMs'>
+  { catalog, nowMs }: Pick<RideEnvironment, 'catalog' | 'nowMs'>
 ): { readonly session: RideSession; readonly path: LegPath } {
   const path = getLegPath(catalog, getCurrentLeg(session));
   const timedSession = isRideActive(session)

@@ -36,7 +36,7 @@ export function getAlertColors(
 ): ColorPair {
   return {
     neutral: { fill: colors.accentTint, text: colors.accent },
-    success: colors.ample,
+    success: colors.plenty,
     warning: colors.tight,
     danger: { fill: colors.dangerTint, text: colors.danger },
   }[tone];

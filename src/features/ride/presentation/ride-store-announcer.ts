@@ -63,9 +63,9 @@ export function createAnnouncer(
     return waitMinutes === undefined ? null : Math.floor(waitMinutes);
   }
 
-  async function speak(announcement: Announcement): Promise<void> {
+  async function speakAnnouncement(announcement: Announcement): Promise<void> {
     const { voiceOn, speechLang } = settingsStore.getState().settings;
-    // A ride expires hours after the rider forgot it, perhaps in a quiet room.
+    // Expiry is silent: it comes hours later, when speech could be unwelcome.
     if (!voiceOn || announcement.kind === 'expired') return;
     const text = formatPromptSpeech(announcement, speechLang);
     onSpeechResult(await speechSynthesizer.speak(text, speechLang));
@@ -79,7 +79,7 @@ export function createAnnouncer(
         nextBusMinutes: findNextBusMinutes(prompt),
       };
       await Promise.allSettled([
-        speak(announcement),
+        speakAnnouncement(announcement),
         haptics.playAlert(),
         notifier.postNotification(
           formatPromptNotification(announcement, language)

@@ -29,7 +29,7 @@ interface LocationControllerCallbacks {
 
 export interface LocationController {
   /** Starts or stops the updates to match the ride and the permission. */
-  readonly synchronize: () => Promise<void>;
+  readonly synchronizeUpdates: () => Promise<void>;
   /** Returns the stop function, which leaves a ride's updates running. */
   readonly start: () => () => void;
 }
@@ -73,15 +73,16 @@ export function createLocationController(
     await applyError(result.isErr() ? result.error : null);
   }
 
-  const synchronize = (): Promise<void> => runInOrder(matchUpdatesToRide);
+  const synchronizeUpdates = (): Promise<void> =>
+    runInOrder(matchUpdatesToRide);
 
   return {
-    synchronize,
+    synchronizeUpdates,
     start: () => {
       const stopFunctions = [
         rideLocationProvider.subscribe({
           onFixes: (fixes) =>
-            isRideRunning() ? onFixes(fixes) : synchronize(),
+            isRideRunning() ? onFixes(fixes) : synchronizeUpdates(),
           onPermissionRevoked: () =>
             runInOrder(() =>
               stopUpdates(isRideRunning() ? 'unavailable' : null)
@@ -91,7 +92,7 @@ export function createLocationController(
           const hasChanged =
             location.permission !== previous.permission ||
             location.isPositionUnavailable !== previous.isPositionUnavailable;
-          if (hasChanged && isRideRunning()) void synchronize();
+          if (hasChanged && isRideRunning()) void synchronizeUpdates();
         }),
       ];
       return () => stopFunctions.forEach((stop) => stop());

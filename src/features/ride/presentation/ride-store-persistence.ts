@@ -14,7 +14,7 @@ const PROGRESS_WRITE_INTERVAL_MS = 15 * SECOND_MS;
 
 export interface RidePersistence {
   readonly read: () => Promise<RideSession | undefined>;
-  readonly write: (session: RideSession) => Promise<void>;
+  readonly writeSession: (session: RideSession) => Promise<void>;
   /** Writes unless the last write differs only by a few seconds of progress. */
   readonly writeIfDue: (session: RideSession) => Promise<void>;
   readonly remove: () => Promise<Result<void, StorageError>>;
@@ -33,7 +33,7 @@ export function createRidePersistence(
   let writtenSession: RideSession | undefined;
   let reportedSessionId: string | undefined;
 
-  async function write(session: RideSession): Promise<void> {
+  async function writeSession(session: RideSession): Promise<void> {
     writtenSession = session;
     const result = await storedSession.write(session);
     if (result.isOk() || reportedSessionId === session.id) return;
@@ -43,13 +43,13 @@ export function createRidePersistence(
 
   return {
     read: async () => (await storedSession.read()).unwrapOr(undefined),
-    write,
+    writeSession,
     writeIfDue: async (session) => {
       const isCurrent =
         writtenSession?.state === session.state &&
         session.elapsedMs - writtenSession.elapsedMs <
           PROGRESS_WRITE_INTERVAL_MS;
-      if (!isCurrent) await write(session);
+      if (!isCurrent) await writeSession(session);
     },
     remove: storedSession.remove,
   };

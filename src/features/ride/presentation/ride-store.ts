@@ -27,7 +27,7 @@ import { createRidePersistence } from './ride-store-persistence';
 const TICK_INTERVAL_MS = 2 * SECOND_MS;
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-/** An older outcome is no longer news when the rider returns to the app. */
+/** An older outcome is dismissed when the app returns to the foreground. */
 const OUTCOME_RETENTION_MS = 15 * MINUTE_MS;
 
 export interface Ride {
@@ -101,7 +101,8 @@ export function createRideStore(options: RideStoreOptions): RideStore {
   const locationController = createLocationController(options, {
     isRideRunning: () => getRunningSession() !== undefined,
     onErrorChange: (locationError) => store.setState({ locationError }),
-    onFixes: (fixes) => dispatch(fixes.map((fix) => ({ type: 'fix', fix }))),
+    onFixes: (fixes) =>
+      dispatchEvents(fixes.map((fix) => ({ type: 'fix', fix }))),
   });
 
   function getRunningSession(): RideSession | undefined {
@@ -120,7 +121,7 @@ export function createRideStore(options: RideStoreOptions): RideStore {
   }
 
   /** Applies `events` at once, then persists, then announces. */
-  async function dispatch(
+  async function dispatchEvents(
     events: readonly RideEvent[],
     { isWriteUrgent = false } = {}
   ): Promise<void> {
@@ -146,7 +147,7 @@ export function createRideStore(options: RideStoreOptions): RideStore {
     }
     setSession(session);
 
-    if (prompt || isWriteUrgent) await persistence.write(session);
+    if (prompt || isWriteUrgent) await persistence.writeSession(session);
     else await persistence.writeIfDue(session);
     await Promise.all([
       prompt && getSession()?.id === session.id && announcer.announce(prompt),
@@ -154,7 +155,7 @@ export function createRideStore(options: RideStoreOptions): RideStore {
       ...historyWrites,
     ]);
     // Only now: without location updates the system suspends the app.
-    if (!isRideActive(session)) await locationController.synchronize();
+    if (!isRideActive(session)) await locationController.synchronizeUpdates();
   }
 
   async function checkVoice(): Promise<void> {
@@ -167,9 +168,9 @@ export function createRideStore(options: RideStoreOptions): RideStore {
     const session = createRideSession({ ...request, id, nowMs: getNowMs() });
     setSession(session);
     await Promise.all([
-      persistence.write(session),
+      persistence.writeSession(session),
       notifier.dismissNotifications(),
-      locationController.synchronize(),
+      locationController.synchronizeUpdates(),
     ]);
     // Last, because Android starts no updates while this dialog is open.
     const { channelName } = getMessages();
@@ -185,8 +186,8 @@ export function createRideStore(options: RideStoreOptions): RideStore {
     if (session && getNowMs() - session.updatedAtMs > OUTCOME_RETENTION_MS) {
       await store.getState().dismissOutcome();
     }
-    await dispatch([{ type: 'tick' }]);
-    await locationController.synchronize();
+    await dispatchEvents([{ type: 'tick' }]);
+    await locationController.synchronizeUpdates();
     if (!getRunningSession()) return;
     void checkVoice();
     store.setState({ canNotify: await notifier.hasPermission() });
@@ -198,7 +199,7 @@ export function createRideStore(options: RideStoreOptions): RideStore {
       persistence.remove(),
       speechSynthesizer.stopSpeaking(),
       notifier.dismissNotifications(),
-      locationController.synchronize(),
+      locationController.synchronizeUpdates(),
     ]);
     return result;
   }
@@ -210,7 +211,7 @@ export function createRideStore(options: RideStoreOptions): RideStore {
       return;
     }
     tickInterval ??= setInterval(
-      () => void dispatch([{ type: 'tick' }]),
+      () => void dispatchEvents([{ type: 'tick' }]),
       TICK_INTERVAL_MS
     );
   }
@@ -244,12 +245,12 @@ export function createRideStore(options: RideStoreOptions): RideStore {
       const nowMs = getNowMs();
       if (Math.abs(nowMs - lastCorrectionAtMs) < DOUBLE_TAP_INTERVAL_MS) return;
       lastCorrectionAtMs = nowMs;
-      await dispatch([event], { isWriteUrgent: true });
+      await dispatchEvents([event], { isWriteUrgent: true });
     },
 
     stopRide: async () => {
       await Promise.all([
-        dispatch([{ type: 'stop' }]),
+        dispatchEvents([{ type: 'stop' }]),
         speechSynthesizer.stopSpeaking(),
       ]);
     },
@@ -264,10 +265,10 @@ export function createRideStore(options: RideStoreOptions): RideStore {
     },
 
     start: () => {
-      const followRide = (): void =>
+      const synchronizeTickInterval = (): void =>
         updateTickInterval(getRunningSession() !== undefined);
       const stopFunctions = [
-        store.subscribe(followRide),
+        store.subscribe(synchronizeTickInterval),
         locationController.start(),
         deviceStore.subscribe(({ isForeground }, previous) => {
           if (isForeground && !previous.isForeground) void resumeRide();
@@ -280,7 +281,7 @@ export function createRideStore(options: RideStoreOptions): RideStore {
         }),
         () => updateTickInterval(false),
       ];
-      followRide();
+      synchronizeTickInterval();
       void resumeRide();
       return () => stopFunctions.forEach((stop) => stop());
     },

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
 import { type Glyph, Icon } from '@/core/components/icon';
 import { useTheme } from '@/core/theme/theme';
@@ -40,8 +41,9 @@ export function WarningLine({ text }: Pick<NoteLineProps, 'text'>): ReactNode {
 /** Says what to change, beside the input that was refused. */
 export function ErrorLine({ text }: Pick<NoteLineProps, 'text'>): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(text);
   return (
-    <View accessible role="alert" aria-live="assertive">
+    <View accessible role="alert">
       <NoteLine glyph={CircleAlert} text={text} color={colors.danger} />
     </View>
   );

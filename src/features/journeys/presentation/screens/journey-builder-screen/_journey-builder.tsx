@@ -91,7 +91,7 @@ export function JourneyBuilder({
     else navigateBack();
   }
 
-  function leave(): void {
+  function leaveBuilder(): void {
     setIsConfirmingLeave(false);
     liftGuard();
     navigateBack();
@@ -122,7 +122,7 @@ export function JourneyBuilder({
     setStep(result.isOk() && isFinal ? NAME_STEP : LEGS_STEP);
   }
 
-  async function save(name: string): Promise<Result<string, SaveError>> {
+  async function saveDraft(name: string): Promise<Result<string, SaveError>> {
     const result = await saveJourney({ id: draft.id, name, legs: draft.legs });
     return result.andTee((savedName) => {
       noticeStore
@@ -164,7 +164,7 @@ export function JourneyBuilder({
         <NameStep
           draft={draft}
           onChangeName={(name) => changeDraft({ ...draft, name })}
-          onSave={save}
+          onSave={saveDraft}
           onBack={goBack}
         />
       );
@@ -187,9 +187,9 @@ export function JourneyBuilder({
             <DiscardDialog
               onDiscard={() => {
                 sharedDraft?.clear();
-                leave();
+                leaveBuilder();
               }}
-              onFinishLater={sharedDraft && leave}
+              onFinishLater={sharedDraft && leaveBuilder}
               onDismiss={() => setIsConfirmingLeave(false)}
             />
           )}

@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/core/components/screen';
 
@@ -12,6 +13,8 @@ export function KeyboardScreen({
   const frameRef = useRef<View>(null);
   // The ride bar moves the screen down from the top of the window.
   const [frameTop, setFrameTop] = useState(0);
+  // The footer already keeps clear of this inset, which the keyboard covers.
+  const bottomInset = useSafeAreaInsets().bottom;
   return (
     <View
       ref={frameRef}
@@ -22,7 +25,7 @@ export function KeyboardScreen({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={frameTop}
+        keyboardVerticalOffset={frameTop - bottomInset}
         style={styles.fill}
       >
         <Screen>{children}</Screen>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
+import { AppTextInput } from '@/core/components/app-text-input';
 import { Card } from '@/core/components/card';
-import { createStyles, useTheme } from '@/core/theme/theme';
-import { MAX_FONT_SCALE, spacing } from '@/core/theme/tokens';
-import { FONT_FAMILIES, TEXT_TOKENS } from '@/core/theme/typography';
+import { createStyles } from '@/core/theme/theme';
+import { spacing } from '@/core/theme/tokens';
 
 /** Far above any name or query; it bounds what a paste can bring in. */
 const MAX_INPUT_LENGTH = 600;
@@ -22,20 +22,15 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Card style={[styles.field, hasError && styles.invalid]}>
       {leading}
-      <TextInput
+      <AppTextInput
         autoFocus
-        autoComplete="off"
-        autoCorrect={false}
+        variant="body"
+        weight={500}
         maxLength={MAX_INPUT_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        style={styles.input}
         {...inputProps}
       />
       {trailing}
@@ -54,15 +49,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.accent,
   },
   invalid: { borderColor: colors.danger },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 52,
-    paddingVertical: spacing.xs,
-    color: colors.text,
-    fontFamily: FONT_FAMILIES[500],
-    fontSize: TEXT_TOKENS.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 }));

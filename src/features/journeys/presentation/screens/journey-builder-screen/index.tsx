@@ -31,7 +31,7 @@ function returnToHome(): void {
   router.dismissTo(hrefs.home);
 }
 
-/** A step that the draft is not ready for gives way to the main step. */
+/** A step that the draft is not ready for falls back to the main step. */
 function getRequestedStep(
   { legs, boardVisit }: JourneyDraft,
   stepName: string | undefined

@@ -39,6 +39,7 @@ function BoardStop({ status }: { readonly status: RideStatus }): ReactNode {
         }
       />
       <EtaChips
+        isSpoken
         arrivals={arrivals}
         target={target}
         sizes={['large', 'small', 'small']}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/core/accessibility/use-announcement';
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { Icon } from '@/core/components/icon';
@@ -24,11 +25,12 @@ interface OutcomeProps {
 export function Outcome({ ride }: OutcomeProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const alert = getRideAlert(ride, useLanguage());
+  useAnnouncement(alert?.title);
   if (!alert) return null;
 
   const { fill, text } = getAlertColors(colors, alert.tone);
   return (
-    <View accessible aria-live="polite" style={styles.outcome}>
+    <View accessible style={styles.outcome}>
       {!isLargeText && (
         <View style={[styles.disc, { backgroundColor: fill }]}>
           <Icon glyph={alert.glyph} size={34} color={text} />
