@@ -20,6 +20,7 @@ async function main(): Promise<void> {
       createAxiosHttpClient(),
       RETRY_DELAYS_MS
     ),
+    retryDelaysMs: RETRY_DELAYS_MS,
     endpoints: OPEN_DATA_ENDPOINTS,
     transportDepartmentEndpoints: TRANSPORT_DEPARTMENT_ENDPOINTS,
     responseCache: createDiskResponseCache(CACHE_DIRECTORY),

@@ -5,18 +5,15 @@ import { getErrorMessage } from '@/core/errors/get-error-message';
 import { TILE_ARCHIVE_FILE_NAME } from '@/features/map/data/tile-archive';
 
 import { findCatalogProblems } from './release/find-catalog-problems';
-import {
-  GENERATED_DIRECTORY,
-  loadBundledCatalog,
-} from './support/load-catalog';
+import { GENERATED_DIRECTORY, loadCatalog } from './support/load-catalog';
 import { runScript } from './support/run-script';
 import { validateTileArchive } from './tiles/validate-tile-archive';
 
 function checkCatalog(): string[] {
-  const { bundledCatalog, source } = loadBundledCatalog();
+  const { catalog, source } = loadCatalog();
   const problems =
     source === 'built'
-      ? findCatalogProblems(bundledCatalog, Date.now())
+      ? findCatalogProblems(catalog, Date.now())
       : ['assets/generated/ has no catalog'];
   return problems.map((problem) => `${problem}. Run npm run build:catalog.`);
 }

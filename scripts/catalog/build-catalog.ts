@@ -1,4 +1,3 @@
-import { renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import {
@@ -7,6 +6,7 @@ import {
 } from '@/features/catalog/data/cache/bundled-revisions';
 
 import { writeBundledCatalog } from '../support/write-bundled-catalog';
+import { writeFileAtomically } from '../support/write-file-atomically';
 import { fetchSnapshots, type FetchSnapshotsOptions } from './fetch-snapshots';
 import { buildRouteDetails } from './transport-department/build-route-details';
 import { formatCoverage } from './transport-department/coverage';
@@ -14,10 +14,11 @@ import type { TransportDepartmentEndpoints } from './transport-department/endpoi
 
 export interface BuildCatalogOptions extends FetchSnapshotsOptions {
   readonly transportDepartmentEndpoints: TransportDepartmentEndpoints;
+  readonly retryDelaysMs?: readonly number[];
   readonly outputDirectory: string;
 }
 
-/** Writes the bundled catalog. If any source fails, it writes nothing. */
+/** Writes the bundled catalog. If a required source fails, it writes nothing. */
 export async function buildCatalog({
   transportDepartmentEndpoints,
   outputDirectory,
@@ -30,6 +31,7 @@ export async function buildCatalog({
     networks,
     endpoints: transportDepartmentEndpoints,
     httpClient,
+    retryDelaysMs: options.retryDelaysMs,
     log,
   });
 
@@ -38,9 +40,10 @@ export async function buildCatalog({
   const revisionsFile: RevisionsFile = Object.fromEntries(
     snapshots.map(({ network, revisions }) => [network.feedId, revisions])
   );
-  const revisionsPath = path.join(outputDirectory, REVISIONS_FILE_NAME);
-  writeFileSync(`${revisionsPath}.tmp`, JSON.stringify(revisionsFile));
-  renameSync(`${revisionsPath}.tmp`, revisionsPath);
+  writeFileAtomically(
+    path.join(outputDirectory, REVISIONS_FILE_NAME),
+    JSON.stringify(revisionsFile)
+  );
 
   log(formatCoverage(networks, details));
   log(`Wrote the catalog to ${outputDirectory}`);

@@ -1,9 +1,10 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createCatalogFiles } from '@/features/catalog/data/catalog-files';
 import type { RouteDetailsSource } from '@/features/catalog/data/route-details';
 import type { FeedNetwork } from '@/features/catalog/domain/models';
+
+import { writeFileAtomically } from './write-file-atomically';
 
 interface BundledCatalogOutput {
   readonly outputDirectory: string;
@@ -11,17 +12,16 @@ interface BundledCatalogOutput {
   readonly details?: RouteDetailsSource;
 }
 
-/** Writes the catalog files. A running bundler never reads a partial one. */
 export function writeBundledCatalog({
   outputDirectory,
   networks,
   details,
 }: BundledCatalogOutput): void {
-  mkdirSync(outputDirectory, { recursive: true });
   const files = createCatalogFiles(networks, details);
   for (const [fileName, content] of Object.entries(files)) {
-    const filePath = path.join(outputDirectory, fileName);
-    writeFileSync(`${filePath}.tmp`, JSON.stringify(content));
-    renameSync(`${filePath}.tmp`, filePath);
+    writeFileAtomically(
+      path.join(outputDirectory, fileName),
+      JSON.stringify(content)
+    );
   }
 }

@@ -1,8 +1,9 @@
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { TILE_ARCHIVE_FILE_NAME } from '@/features/map/data/tile-archive';
 
+import { writeFileAtomically } from '../support/write-file-atomically';
 import { validateTileArchive } from './validate-tile-archive';
 
 /**
@@ -19,8 +20,6 @@ export async function installTileArchive(
   await validateTileArchive(content);
 
   const outputPath = path.join(outputDirectory, TILE_ARCHIVE_FILE_NAME);
-  await mkdir(outputDirectory, { recursive: true });
-  await writeFile(`${outputPath}.tmp`, content);
-  await rename(`${outputPath}.tmp`, outputPath);
+  writeFileAtomically(outputPath, content);
   return outputPath;
 }

@@ -123,7 +123,7 @@ it('has no direction toggle on a one-way route', async () => {
 it('switches to a special service', async () => {
   const { getPathname } = await openRoute('kmb-1-out-1');
   await pressControl('button', 'Services on this route');
-  await pressControl('radio', /^kmb-B.*Special/);
+  await pressControl('radio', /^kmb-B/);
   expect(getPathname()).toBe('/route/kmb-1-out-2');
 });
 

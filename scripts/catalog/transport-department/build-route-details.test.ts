@@ -115,6 +115,8 @@ const SHAPE_PAGES = [
 
 async function buildDetails({
   tables = GTFS_TABLES,
+  shapePages = SHAPE_PAGES,
+  failedGtfsRequestCount = 0,
   holidays = '\uFEFF{"vcalendar":[{"vevent":[{"dtstart":["20270101",{"value":"DATE"}]}]}]}',
 } = {}): Promise<RouteDetailsSource> {
   const archive = zipSync(
@@ -125,10 +127,18 @@ async function buildDetails({
       ])
     )
   );
+  let gtfsRequestCount = 0;
   const service = 'transportDepartment';
   const server = await startLoopbackServer({
     routes: [
-      { service, pattern: /gtfs/, createReply: () => ({ body: archive }) },
+      {
+        service,
+        pattern: /gtfs/,
+        createReply: () =>
+          gtfsRequestCount++ < failedGtfsRequestCount
+            ? { status: 502, body: '' }
+            : { body: archive },
+      },
       { service, pattern: /holidays/, createReply: () => ({ body: holidays }) },
       {
         service,
@@ -137,7 +147,7 @@ async function buildDetails({
           const offset = Number(query.get('resultOffset'));
           return {
             body: JSON.stringify({
-              features: SHAPE_PAGES[offset],
+              features: shapePages[offset],
               exceededTransferLimit: offset === 0,
             }),
           };
@@ -149,6 +159,7 @@ async function buildDetails({
     networks,
     endpoints: getTransportDepartmentEndpoints(server.getBaseUrl(service)),
     httpClient: createAxiosHttpClient(),
+    retryDelaysMs: [0],
     log: () => {},
   }).finally(server.close);
 }
@@ -228,6 +239,19 @@ describe('buildRouteDetails', () => {
 
   it('reads the holidays after a byte order mark', () => {
     expect(details.holidays).toEqual(['2027-01-01']);
+  });
+
+  it('keeps the other details when the shapes fail', async () => {
+    const { shapesByRouteId, timetablesByRouteId } = await buildDetails({
+      shapePages: [],
+    });
+
+    expect(shapesByRouteId.size).toBe(0);
+    expect(timetablesByRouteId).toEqual(details.timetablesByRouteId);
+  });
+
+  it('retries the GTFS download', async () => {
+    expect(await buildDetails({ failedGtfsRequestCount: 1 })).toEqual(details);
   });
 
   it('rejects a table that lacks a column', async () => {

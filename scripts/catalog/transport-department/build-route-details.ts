@@ -25,6 +25,8 @@ interface RouteDetailsOptions {
   readonly networks: readonly FeedNetwork[];
   readonly endpoints: TransportDepartmentEndpoints;
   readonly httpClient: HttpClient;
+  /** For the GTFS archive, which `httpClient` cannot download. */
+  readonly retryDelaysMs?: readonly number[];
   readonly log: (line: string) => void;
 }
 
@@ -52,20 +54,23 @@ function assignFares(
  * Downloads the Transport Department's data and matches it to the operators'
  * routes, with which it shares no ids except the minibuses'.
  *
- * @throws If a download fails or has an unexpected format.
+ * @throws If the holidays or the GTFS fail to download or to parse.
  */
 export async function buildRouteDetails({
   networks,
   endpoints,
   httpClient,
+  retryDelaysMs = [],
   log,
 }: RouteDetailsOptions): Promise<RouteDetailsSource> {
   log('Downloading public holidays');
   const holidays = await fetchHolidays(httpClient, endpoints.holidays);
   log('Downloading route shapes');
-  const shapes = await fetchShapes(httpClient, endpoints.csdi);
+  const shapes = await fetchShapes(httpClient, endpoints.csdi, log);
   log('Downloading timetables and fares');
-  const patterns = parseGtfs(await downloadBytes(endpoints.gtfs));
+  const patterns = parseGtfs(
+    await downloadBytes(endpoints.gtfs, retryDelaysMs)
+  );
 
   log(`Matching ${patterns.length} GTFS patterns and ${shapes.length} shapes`);
   const routes = locateRoutes(networks);

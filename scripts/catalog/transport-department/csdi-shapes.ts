@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 import { array, boolean, type InferType, mixed, object, string } from 'yup';
 
+import { getErrorMessage } from '@/core/errors/get-error-message';
 import { type LngLat, METERS_PER_DEGREE_LAT } from '@/core/geo/coordinates';
 import type { HttpClient } from '@/core/http/http-client';
 import { parseRows } from '@/core/http/parse-response';
@@ -84,21 +85,31 @@ async function fetchDataset(
     // The server can cap a page below the requested size.
     resultOffset += page.features.length;
     const hasNextPage =
-      page.exceededTransferLimit ?? page.properties?.exceededTransferLimit;
+      page.exceededTransferLimit ??
+      page.properties?.exceededTransferLimit ??
+      page.features.length === PAGE_SIZE;
     if (!hasNextPage || page.features.length === 0) return shapes;
   }
 }
 
-/** Downloads the line of every bus and minibus route, simplified to 3 m. */
+/**
+ * Downloads the line of every bus and minibus route, simplified to 3 m. A route
+ * works without one, so a dataset that fails is logged and omitted.
+ */
 export async function fetchShapes(
   httpClient: HttpClient,
-  csdiUrl: string
+  csdiUrl: string,
+  log: (line: string) => void
 ): Promise<PublishedShape[]> {
-  return [
-    ...(await fetchDataset(httpClient, `${csdiUrl}/${CSDI_DATASET_IDS.bus}`)),
-    ...(await fetchDataset(
-      httpClient,
-      `${csdiUrl}/${CSDI_DATASET_IDS.minibus}`
-    )),
-  ];
+  const shapes: PublishedShape[] = [];
+  for (const [name, datasetId] of Object.entries(CSDI_DATASET_IDS)) {
+    try {
+      shapes.push(
+        ...(await fetchDataset(httpClient, `${csdiUrl}/${datasetId}`))
+      );
+    } catch (error) {
+      log(`No ${name} shapes: ${getErrorMessage(error)}`);
+    }
+  }
+  return shapes;
 }

@@ -1,9 +1,13 @@
 import axios from 'axios';
+import { ResultAsync } from 'neverthrow';
 import type { Schema } from 'yup';
 
-import type { HttpClient } from '@/core/http/http-client';
+import { getErrorMessage } from '@/core/errors/get-error-message';
+import type { HttpClient, HttpError } from '@/core/http/http-client';
 import { parseJson } from '@/core/http/parse-response';
 import { MINUTE_MS } from '@/core/time/durations';
+
+import { sendWithRetries } from '../retrying-http-client';
 
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 const MAX_DOWNLOAD_LENGTH = 100_000_000;
@@ -29,11 +33,27 @@ export async function downloadJson<T>(
 }
 
 /** The app's `HttpClient` reads only text. */
-export async function downloadBytes(url: string): Promise<Uint8Array> {
-  const response = await axios.get<ArrayBuffer>(url, {
-    responseType: 'arraybuffer',
-    timeout: DOWNLOAD_TIMEOUT_MS,
-    maxContentLength: MAX_DOWNLOAD_LENGTH,
-  });
-  return new Uint8Array(response.data);
+export async function downloadBytes(
+  url: string,
+  retryDelaysMs: readonly number[]
+): Promise<Uint8Array> {
+  const result = await sendWithRetries(
+    async () =>
+      ResultAsync.fromPromise(
+        axios.get<ArrayBuffer>(url, {
+          responseType: 'arraybuffer',
+          timeout: DOWNLOAD_TIMEOUT_MS,
+          maxContentLength: MAX_DOWNLOAD_LENGTH,
+        }),
+        (error): HttpError => ({
+          kind: 'network',
+          message: getErrorMessage(error),
+        })
+      ),
+    retryDelaysMs
+  );
+  if (result.isErr()) {
+    throw new Error(`GET ${url} failed: ${result.error.message}`);
+  }
+  return new Uint8Array(result.value.data);
 }

@@ -62,9 +62,9 @@ export function assignTimetables(
   );
   const isPreferred = ({ route, pattern, similarity }: PatternMatch): boolean =>
     (matchesByPattern.get(pattern) ?? []).every(
-      (rival) =>
-        getFeedId(rival.route.operatorId) !== getFeedId(route.operatorId) ||
-        rival.similarity <= similarity
+      (otherMatch) =>
+        getFeedId(otherMatch.route.operatorId) !==
+          getFeedId(route.operatorId) || otherMatch.similarity <= similarity
     );
 
   const timetables = new Map<string, HeadwayBand[]>();

@@ -16,7 +16,7 @@ const MAX_DETOUR_FACTOR = 2.5;
 const MAX_DETOUR_METERS = 5_000;
 
 /** Returns the stops' total distance from the shape; infinite if it misfits. */
-function getMisfitMeters(
+function getAlignmentErrorMeters(
   stops: readonly Coordinates[],
   coords: readonly LngLat[]
 ): number {
@@ -56,7 +56,7 @@ export function matchShapes(
   for (const route of routes) {
     let leastMisfitMeters = Infinity;
     for (const { coords } of findCandidates(route)) {
-      const misfitMeters = getMisfitMeters(route.stops, coords);
+      const misfitMeters = getAlignmentErrorMeters(route.stops, coords);
       if (misfitMeters < leastMisfitMeters) {
         leastMisfitMeters = misfitMeters;
         shapesByRouteId.set(route.id, coords);
