@@ -19,6 +19,9 @@ it.each([
   ['K11 MUSEA', 'K11 Musea'],
   ['TSING YI STATION(Alighting)', 'Tsing Yi Station (Alighting)'],
   ['apm MILLENNIUM CITY 5', 'apm Millennium City 5'],
+  ['AIRPORT and HZMB Control Point', 'Airport and HZMB Control Point'],
+  ['JORDAN Road outside House No. 40', 'Jordan Road outside House No. 40'],
+  ['Adventist Hospital (CIRCULAR)', 'Adventist Hospital (Circular)'],
 ])('writes %s as %s', (name, expected) => {
   expect(normalizeEnglishName(name)).toBe(expected);
 });

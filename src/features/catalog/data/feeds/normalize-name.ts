@@ -20,6 +20,9 @@ const WORDS_WITHOUT_VOWEL = new Set(
 /** `ON` and `TO` are absent because they are syllables of place names. */
 const LOWERCASE_WORDS = new Set('AND AT BY FOR OF THE VIA'.split(' '));
 
+/** In a name in normal case, any other word in capitals is a brand or acronym. */
+const ORDINARY_WORD_PATTERN = /\b(?:AIRPORT|CIRCULAR|JORDAN)\b/g;
+
 function isAcronym(word: string): boolean {
   return (
     ACRONYMS.has(word) ||
@@ -56,9 +59,10 @@ export function normalizeEnglishName(name: string): string {
   const cleanedName = cleanName(name.replace(CHINESE_PREFIX_PATTERN, ''))
     .replace(/(\w)\(/g, '$1 (')
     .replace(/\( /g, '(');
-  return isUppercaseName(cleanedName)
-    ? cleanedName.replace(WORD_PATTERN, convertWordCase)
-    : cleanedName;
+  return cleanedName.replace(
+    isUppercaseName(cleanedName) ? WORD_PATTERN : ORDINARY_WORD_PATTERN,
+    convertWordCase
+  );
 }
 
 type OptionalName = string | null | undefined;
