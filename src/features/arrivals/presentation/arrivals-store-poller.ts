@@ -1,6 +1,7 @@
 import type { DeviceStore } from '@/core/device/device-store';
 import type { Catalog } from '@/features/catalog/domain/catalog';
 
+import { getRemainingDelayMs } from '../domain/backoff';
 import type { EtaRequest, EtaScope } from '../domain/eta-feed';
 import type { ArrivalTarget } from '../domain/models';
 import { planRequests } from '../domain/request-plan';
@@ -42,6 +43,25 @@ export function createPoller({
   const watches = new Set<Watch>();
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let isStarted = false;
+  let lastWatchStartMs = -Infinity;
+  let screenOpenedAtMs = -Infinity;
+
+  /**
+   * A screen's first rows appear while no row is watched or scrolling in. They
+   * are at rest, so their requests need not wait.
+   *
+   * @returns The delay in milliseconds for a row that appears now.
+   */
+  function startVisibilityDelay(): number {
+    const nowMs = Date.now();
+    const isRecent = (timeMs: number): boolean =>
+      getRemainingDelayMs(timeMs, MIN_VISIBLE_DURATION_MS, nowMs) > 0;
+    if (watches.size === 0 && !isRecent(lastWatchStartMs)) {
+      screenOpenedAtMs = nowMs;
+    }
+    lastWatchStartMs = nowMs;
+    return isRecent(screenOpenedAtMs) ? 0 : MIN_VISIBLE_DURATION_MS;
+  }
 
   function isPolling(): boolean {
     const { isForeground, isOnline } = deviceStore.getState();
@@ -91,7 +111,7 @@ export function createPoller({
         watches.add(watch);
         // The rows of one screen arrive together; poll once for all of them.
         schedulePoll(0);
-      }, MIN_VISIBLE_DURATION_MS);
+      }, startVisibilityDelay());
       return () => {
         clearTimeout(visibilityTimer);
         watches.delete(watch);
