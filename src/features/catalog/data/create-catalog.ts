@@ -1,5 +1,5 @@
 import type { Catalog } from '../domain/catalog';
-import { groupByKey } from '../domain/collections';
+import { concatMapped, groupByKey } from '../domain/collections';
 import { createEquivalentVisitFinder } from '../domain/equivalent-visits';
 import { getBoardingFares } from '../domain/fares';
 import { memoize, memoizeByKey } from '../domain/memoize';
@@ -40,9 +40,9 @@ function createStopQueries(feedIndexes: readonly FeedIndex[]): StopQueries {
     findFeedIndex(feedIndexes, stopId)?.getStop(stopId)
   );
   const findStops: Catalog['findStops'] = (center, radiusMeters) =>
-    feedIndexes
-      .flatMap((feedIndex) => feedIndex.findStops(center, radiusMeters))
-      .sort((first, second) => first.distanceMeters - second.distanceMeters);
+    concatMapped(feedIndexes, (feedIndex) =>
+      feedIndex.findStops(center, radiusMeters)
+    ).sort((first, second) => first.distanceMeters - second.distanceMeters);
   const groupStop = createStopGrouper({
     findStops,
     getHeading: memoizeByKey(
@@ -85,7 +85,7 @@ function createRouteQueries(
   );
   const getGroupsByNumber = memoizeByKey((routeNumber: string) =>
     createRouteGroups(
-      feedIndexes.flatMap((index) => index.getVariantLists(routeNumber)),
+      concatMapped(feedIndexes, (index) => index.getVariantLists(routeNumber)),
       jointRouteIdsByNumber.get(routeNumber) ?? []
     )
   );
@@ -135,7 +135,9 @@ export function createCatalog({ feeds, details }: BundledCatalog): Catalog {
   /** A feed's own timetable is refreshed daily, so it precedes the bundled one. */
   const readFeedTimetable = (routeId: string): HeadwayBand[] | undefined => {
     const feed = findFeedIndex(feedIndexes, routeId)?.feed;
-    const bands = decodeTimetable(feed?.timetablesByRouteId?.[routeId] ?? '[]');
+    const encodedTimetable = feed?.timetablesByRouteId?.[routeId];
+    if (encodedTimetable === undefined) return undefined;
+    const bands = decodeTimetable(encodedTimetable);
     return bands.length > 0 ? bands : undefined;
   };
   const getFares = memoizeByKey((routeId: string) =>

@@ -6,6 +6,7 @@ import {
 } from '@/core/time/hong-kong-time';
 
 import type { Catalog } from './catalog';
+import { concatMapped } from './collections';
 import { memoizeByKey } from './memoize';
 import type { HeadwayBand } from './models';
 
@@ -105,7 +106,7 @@ function collectBands(
   routeIds: readonly string[],
   getBands: Catalog['getTimetable']
 ): HeadwayBand[] {
-  return routeIds.flatMap((routeId) => getBands(routeId) ?? []);
+  return concatMapped(routeIds, (routeId) => getBands(routeId) ?? []);
 }
 
 /**
