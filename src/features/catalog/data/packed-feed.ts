@@ -15,6 +15,7 @@ import type {
   Stop,
 } from '../domain/models';
 import { groupRouteVariants } from '../domain/route-variants';
+import { completeSteps, mapInSteps, type Steps } from '../domain/steps';
 import { estimateStopHeadings } from '../domain/stop-headings';
 import { decodeTimetable, encodeTimetable } from './timetable-codec';
 
@@ -71,25 +72,28 @@ function toMicrodegrees(degrees: number): number {
   return Math.round(degrees * MICRODEGREES_PER_DEGREE);
 }
 
-function packStops(
+function* packStops(
   network: FeedNetwork,
   routes: readonly Route[]
-): PackedStops {
+): Steps<PackedStops> {
   const stopsById = new Map(network.stops.map((stop) => [stop.id, stop]));
   const stops = [...stopsById.values()].sort(
     (first, second) =>
       first.lat - second.lat || compareStrings(first.id, second.id)
   );
+  yield;
   const routeIndexesById = new Map(stops.map(({ id }) => [id, [] as number[]]));
-  routes.forEach((route, routeIndex) => {
+  for (const [routeIndex, route] of routes.entries()) {
     route.stopIds.forEach((stopId) => {
       const routeIndexes = routeIndexesById.get(stopId);
       if (!routeIndexes) routeIndexesById.set(stopId, [routeIndex]);
       else if (routeIndexes.at(-1) !== routeIndex)
         routeIndexes.push(routeIndex);
     });
-  });
-  const headings = estimateStopHeadings(network);
+    yield;
+  }
+  const headings = yield* estimateStopHeadings(network);
+  yield;
 
   return {
     ids: [...routeIndexesById.keys()],
@@ -105,10 +109,10 @@ function packStops(
   };
 }
 
-function packRoutes(
+function* packRoutes(
   variantLists: readonly Route[][],
   stopIds: readonly string[]
-): PackedRoutes {
+): Steps<PackedRoutes> {
   const routes = variantLists.flat();
   const stopIndexesById = createIndexMap(stopIds);
   const terminusNames: LocalizedText[] = [];
@@ -133,7 +137,7 @@ function packRoutes(
     originIndexes: routes.map((route) => getNameIndex(route.originName)),
     destIndexes: routes.map((route) => getNameIndex(route.destName)),
     terminusNames,
-    stopIndexes: routes.map((route) =>
+    stopIndexes: yield* mapInSteps(routes, (route) =>
       route.stopIds.map((stopId) => stopIndexesById.get(stopId) ?? -1)
     ),
     primaryIndexes: routes.flatMap((route, index) =>
@@ -143,20 +147,28 @@ function packRoutes(
 }
 
 /** Packs `network`. The result does not depend on the order of its lists. */
-export function packFeed(network: FeedNetwork): PackedFeed {
+export function* packFeedInSteps(network: FeedNetwork): Steps<PackedFeed> {
   const { feedId, fetchedAt, timetablesByRouteId } = network;
   const variantLists = groupRouteVariants(network.routes);
-  const stops = packStops(network, variantLists.flat());
+  yield;
+  const stops = yield* packStops(network, variantLists.flat());
+  yield;
+  const routes = yield* packRoutes(variantLists, stops.ids);
+  yield;
   return {
     version: PACKED_FEED_VERSION,
     feedId,
     fetchedAt,
     stops,
-    routes: packRoutes(variantLists, stops.ids),
+    routes,
     ...(timetablesByRouteId && {
       timetablesByRouteId: mapValues(timetablesByRouteId, encodeTimetable),
     }),
   };
+}
+
+export function packFeed(network: FeedNetwork): PackedFeed {
+  return completeSteps(packFeedInSteps(network));
 }
 
 /** @param index - Less than the length of the coordinate columns. */
@@ -201,17 +213,23 @@ export function unpackRoute(
 }
 
 /** Reverses {@link packFeed}, except for list order and coordinate rounding. */
-export function unpackFeed(feed: PackedFeed): FeedNetwork {
+export function* unpackFeedInSteps(feed: PackedFeed): Steps<FeedNetwork> {
   const { feedId, fetchedAt, timetablesByRouteId } = feed;
   return {
     feedId,
     fetchedAt,
-    stops: feed.stops.latMicrodegrees.map((_, index) =>
+    stops: yield* mapInSteps(feed.stops.latMicrodegrees, (_, index) =>
       unpackStop(feed, index)
     ),
-    routes: feed.routes.ids.map((_, index) => unpackRoute(feed, index)),
+    routes: yield* mapInSteps(feed.routes.ids, (_, index) =>
+      unpackRoute(feed, index)
+    ),
     ...(timetablesByRouteId && {
       timetablesByRouteId: mapValues(timetablesByRouteId, decodeTimetable),
     }),
   };
+}
+
+export function unpackFeed(feed: PackedFeed): FeedNetwork {
+  return completeSteps(unpackFeedInSteps(feed));
 }

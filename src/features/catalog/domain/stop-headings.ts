@@ -5,6 +5,7 @@ import {
 } from '@/core/geo/coordinates';
 
 import type { FeedNetwork } from './models';
+import type { Steps } from './steps';
 
 /** A neighbor nearer than this says little about the direction of the road. */
 const MIN_SEGMENT_METERS = 50;
@@ -31,10 +32,10 @@ function addSegment(from: StopVector, to: StopVector): void {
  * from north, from the stops before and after it on every route. A near
  * neighbor weighs more than a far one. A stop without a route has no entry.
  */
-export function estimateStopHeadings({
+export function* estimateStopHeadings({
   stops,
   routes,
-}: FeedNetwork): Map<string, number> {
+}: FeedNetwork): Steps<Map<string, number>> {
   const vectorsById = new Map<string, StopVector>();
   stops.forEach(({ id, lat, lng }) => {
     vectorsById.set(id, { lat, lng, east: 0, north: 0 });
@@ -46,6 +47,7 @@ export function estimateStopHeadings({
       if (from && to) addSegment(from, to);
       from = to ?? from;
     });
+    yield;
   }
 
   const headings = new Map<string, number>();

@@ -11,7 +11,13 @@ import type {
 } from '../../domain/catalog-repository';
 import { getFeedId } from '../../domain/identifiers';
 import { memoizeByKey } from '../../domain/memoize';
-import { FEED_IDS, type FeedId, type Route } from '../../domain/models';
+import {
+  FEED_IDS,
+  type FeedId,
+  type FeedNetwork,
+  type Route,
+} from '../../domain/models';
+import type { Steps } from '../../domain/steps';
 import { createCatalog } from '../create-catalog';
 import type {
   CatalogFeed,
@@ -21,8 +27,12 @@ import type {
 } from '../feeds/catalog-feed';
 import { getFeedDate } from '../feeds/feed-date';
 import { checkCompleteness } from '../feeds/network-assembly';
-import { waitForTimeout } from '../feeds/wait-for-timeout';
-import { type PackedFeed, packFeed, unpackFeed } from '../packed-feed';
+import { runInSlices } from '../feeds/run-in-slices';
+import {
+  type PackedFeed,
+  packFeedInSteps,
+  unpackFeedInSteps,
+} from '../packed-feed';
 import type { BundledCatalog } from '../route-details';
 import {
   type LoadGeneratedFile,
@@ -42,8 +52,17 @@ export interface CatalogRepositoryOptions {
   readonly loadGeneratedFile?: LoadGeneratedFile;
 }
 
-function hasSameNetwork(first: PackedFeed, second: PackedFeed): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+/** Returns `previousFeed` itself if `network` does not differ from it. */
+function* repackFeed(
+  network: FeedNetwork,
+  previousFeed: PackedFeed | undefined
+): Steps<PackedFeed> {
+  const feed = yield* packFeedInSteps(network);
+  yield;
+  if (feed.fetchedAt !== previousFeed?.fetchedAt) return feed;
+  const isUnchanged = JSON.stringify(feed) === JSON.stringify(previousFeed);
+  yield;
+  return isUnchanged ? previousFeed : feed;
 }
 
 export function createCatalogRepository({
@@ -121,7 +140,7 @@ export function createCatalogRepository({
     const initialEntries = entries;
     const previousFeed = getPackedFeed(feedId);
     const previous = previousFeed && {
-      network: unpackFeed(previousFeed),
+      network: await runInSlices(unpackFeedInSteps(previousFeed)),
       revisions: getRevisions(feedId),
     };
     const snapshot = await fetchSnapshot(previous);
@@ -135,16 +154,13 @@ export function createCatalogRepository({
     if (completeness.isErr()) {
       return err({ kind: 'incomplete', message: completeness.error });
     }
-    await waitForTimeout(0);
-    const feed = packFeed(network);
-    await waitForTimeout(0);
+    const feed = await runInSlices(repackFeed(network, previousFeed));
     const wasCleared = entries !== initialEntries;
     if (wasCleared) return ok();
 
-    const isUnchanged = previousFeed && hasSameNetwork(previousFeed, feed);
-    const entry = { feed: isUnchanged ? previousFeed : feed, revisions };
+    const entry = { feed, revisions };
     entries.set(feedId, entry);
-    if (!isUnchanged) catalog = undefined;
+    if (feed !== previousFeed) catalog = undefined;
     return saveEntry(entry);
   }
 

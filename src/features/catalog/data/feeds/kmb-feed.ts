@@ -1,9 +1,10 @@
-import { err } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import { type InferType, mixed, object, string } from 'yup';
 
 import { groupByKey } from '../../domain/collections';
 import { createStopId } from '../../domain/identifiers';
-import type { Route } from '../../domain/models';
+import type { Route, Stop } from '../../domain/models';
+import type { Steps } from '../../domain/steps';
 import type {
   CatalogFeed,
   FeedConnection,
@@ -28,6 +29,7 @@ import {
   orderStopIds,
   type SequencedStop,
 } from './route-assembly';
+import { runInSlices } from './run-in-slices';
 
 const variantSchema = object({
   route: identifierSchema,
@@ -97,9 +99,50 @@ function createRoute(
   return { ...listing, stopIds, isCircular: isCircularRoute(listing, stopIds) };
 }
 
+interface MappedLists {
+  readonly listings: readonly RouteListing[];
+  readonly stops: readonly Stop[];
+  readonly routeStops: readonly RouteStop[];
+}
+
+function* assembleSnapshot(
+  { listings, stops, routeStops }: MappedLists,
+  { previous, nowMs }: SnapshotRequest
+): Steps<SnapshotResult> {
+  const listingsById = new Map(listings.map((item) => [item.id, item]));
+  const stopsByRouteId = groupByKey(routeStops, (stop) => stop.routeId);
+  yield;
+  const unmatchedIds = findUnmatchedKeys(
+    new Set(listingsById.keys()),
+    new Set(stopsByRouteId.keys())
+  );
+  if (unmatchedIds.isErr()) return err(unmatchedIds.error);
+
+  const routes: Route[] = [];
+  for (const listing of listingsById.values()) {
+    const sequence = stopsByRouteId.get(listing.id);
+    if (sequence) routes.push(createRoute(listing, sequence));
+    yield;
+  }
+  for (const route of previous?.network.routes ?? []) {
+    if (unmatchedIds.value.has(route.id)) routes.push(route);
+  }
+  const mergedStops = mergeStops(routes, stops, previous?.network);
+  yield;
+  return ok({
+    network: {
+      feedId: 'kmb',
+      fetchedAt: new Date(nowMs).toISOString(),
+      stops: mergedStops,
+      routes,
+    },
+    revisions: {},
+  });
+}
+
 async function fetchSnapshot(
   connection: FeedConnection,
-  { previous, nowMs }: SnapshotRequest
+  request: SnapshotRequest
 ): Promise<SnapshotResult> {
   const listings = await fetchList(connection, {
     path: '/route/',
@@ -120,31 +163,12 @@ async function fetchSnapshot(
   });
   if (routeStops.isErr()) return err(routeStops.error);
 
-  const listingsById = new Map(listings.value.map((item) => [item.id, item]));
-  const stopsByRouteId = groupByKey(routeStops.value, (stop) => stop.routeId);
-  return findUnmatchedKeys(
-    new Set(listingsById.keys()),
-    new Set(stopsByRouteId.keys())
-  ).map((unmatchedIds) => {
-    const routes = [
-      ...[...listingsById.values()].flatMap((listing) => {
-        const sequence = stopsByRouteId.get(listing.id);
-        return sequence ? [createRoute(listing, sequence)] : [];
-      }),
-      ...(previous?.network.routes ?? []).filter(({ id }) =>
-        unmatchedIds.has(id)
-      ),
-    ];
-    return {
-      network: {
-        feedId: 'kmb',
-        fetchedAt: new Date(nowMs).toISOString(),
-        stops: mergeStops(routes, stops.value, previous?.network),
-        routes,
-      },
-      revisions: {},
-    };
-  });
+  const lists = {
+    listings: listings.value,
+    stops: stops.value,
+    routeStops: routeStops.value,
+  };
+  return runInSlices(assembleSnapshot(lists, request));
 }
 
 /** The feed does not tell LWB from KMB; the catalog's details do. */

@@ -4,31 +4,35 @@ import type { Schema } from 'yup';
 import type { HttpError } from '@/core/http/http-client';
 import { parseRows } from '@/core/http/parse-response';
 
-import { waitForTimeout } from './wait-for-timeout';
+import type { Steps } from '../../domain/steps';
+import { runInSlices } from './run-in-slices';
 
-const SLICE_ROW_COUNT = 20;
-const MAX_BUSY_MS = 8;
+const STEP_ROW_COUNT = 20;
 
-/**
- * Validates and maps `rows` in slices, and yields to the event loop after
- * half a frame. Invalid rows are omitted, as in {@link parseRows}.
- */
-export async function mapRows<Row, Value>(
+function* mapRowsInSteps<Row, Value>(
   rows: readonly unknown[],
   schema: Schema<Row>,
   mapRow: (row: Row) => Value
-): Promise<Result<Value[], HttpError>> {
+): Steps<Result<Value[], HttpError>> {
   const values: Value[] = [];
   let lastError: HttpError | undefined;
-  let startMs = performance.now();
-  for (let index = 0; index < rows.length; index += SLICE_ROW_COUNT) {
-    if (performance.now() - startMs >= MAX_BUSY_MS) {
-      await waitForTimeout(0);
-      startMs = performance.now();
-    }
-    const slice = parseRows(rows.slice(index, index + SLICE_ROW_COUNT), schema);
+  for (let index = 0; index < rows.length; index += STEP_ROW_COUNT) {
+    yield;
+    const slice = parseRows(rows.slice(index, index + STEP_ROW_COUNT), schema);
     if (slice.isOk()) values.push(...slice.value.map(mapRow));
     else lastError = slice.error;
   }
   return lastError && values.length === 0 ? err(lastError) : ok(values);
+}
+
+/**
+ * Validates and maps `rows` without blocking a screen. Invalid rows are omitted,
+ * as in {@link parseRows}.
+ */
+export function mapRows<Row, Value>(
+  rows: readonly unknown[],
+  schema: Schema<Row>,
+  mapRow: (row: Row) => Value
+): Promise<Result<Value[], HttpError>> {
+  return runInSlices(mapRowsInSteps(rows, schema, mapRow));
 }

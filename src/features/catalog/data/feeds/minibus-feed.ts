@@ -4,6 +4,7 @@ import type { Coordinates } from '@/core/geo/coordinates';
 
 import { groupByKey } from '../../domain/collections';
 import type { FeedNetwork, Route } from '../../domain/models';
+import type { Steps } from '../../domain/steps';
 import type {
   CatalogFeed,
   FeedConnection,
@@ -34,6 +35,7 @@ import {
   orderStopIds,
   REGULAR_SERVICE_TYPE,
 } from './route-assembly';
+import { runInSlices } from './run-in-slices';
 
 /** This host answers a burst with 403. */
 const CONCURRENCY = 1;
@@ -140,7 +142,10 @@ function createRoute({ route, routeStops }: FetchedDirection): Route {
   return { ...route, stopIds, isCircular: isCircularRoute(route, stopIds) };
 }
 
-function applyChanges(base: FeedNetwork, changes: Changes): FeedNetwork {
+function* applyChanges(
+  base: FeedNetwork,
+  changes: Changes
+): Steps<FeedNetwork> {
   const directions = [...changes.directionsByKey.values()].flat();
   const fetchedIds = new Set(directions.map(({ route }) => route.feedRouteId));
   const listedIds = new Set(directions.map(({ route }) => route.id));
@@ -159,6 +164,7 @@ function applyChanges(base: FeedNetwork, changes: Changes): FeedNetwork {
     timetables.set(direction.route.id, direction.timetable);
   }
 
+  yield;
   const baseStopsById = new Map(base.stops.map((stop) => [stop.id, stop]));
   const namesByStopId = new Map([
     ...base.stops.map(({ id, name }) => [id, name] as const),
@@ -173,12 +179,14 @@ function applyChanges(base: FeedNetwork, changes: Changes): FeedNetwork {
       : [];
   });
 
+  yield;
   const routes = ensureRegularVariants([...routesById.values()]);
-  const network = { ...base, stops };
+  const servedStops = mergeStops(routes, [], { ...base, stops });
+  yield;
   return {
-    ...network,
+    ...base,
     routes,
-    stops: mergeStops(routes, [], network),
+    stops: servedStops,
     timetablesByRouteId: Object.fromEntries(
       [...timetables].filter(([routeId]) => routesById.has(routeId))
     ),
@@ -225,8 +233,8 @@ async function updateSnapshot(
       .filter(hasChanged)
       .slice(0, MAX_CHANGED_STOP_COUNT),
   });
-  return changes.map((value) => ({
-    network: applyChanges(base, value),
+  return changes.asyncMap(async (value) => ({
+    network: await runInSlices(applyChanges(base, value)),
     revisions: advanceRevisions(revisions, index.revisions, value),
   }));
 }
@@ -259,8 +267,8 @@ async function fetchSnapshot(
     routeKeys: routeKeys.value,
     changedStopIds: [],
   });
-  return changes.map((value) => ({
-    network: applyChanges(network, value),
+  return changes.asyncMap(async (value) => ({
+    network: await runInSlices(applyChanges(network, value)),
     revisions,
   }));
 }

@@ -8,7 +8,11 @@ import type { FeedNetwork, Route, Stop } from '../../domain/models';
 const MIN_RETAINED_RATIO = 0.9;
 
 export function getServedStopIds(routes: readonly Route[]): Set<string> {
-  return new Set(routes.flatMap((route) => route.stopIds));
+  const servedStopIds = new Set<string>();
+  for (const { stopIds } of routes) {
+    for (const stopId of stopIds) servedStopIds.add(stopId);
+  }
+  return servedStopIds;
 }
 
 /** Returns `fetchedStops`, and the previous record of any other served stop. */
