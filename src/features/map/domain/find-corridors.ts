@@ -3,7 +3,6 @@ import type { Catalog } from '@/features/catalog/domain/catalog';
 import { getRoutePath } from '@/features/catalog/domain/route-geometry';
 
 const SEARCH_RADIUS_METERS = 3_000;
-/** Each route's line has to be aligned with its stops before it is drawn. */
 const MAX_ROUTE_COUNT = 40;
 
 /** Returns the lines of the routes nearest to `center`. */
@@ -17,7 +16,9 @@ export function findCorridors(
     for (const { routeId } of catalog.getVisits(stop.id)) routeIds.add(routeId);
   }
   return [...routeIds].slice(0, MAX_ROUTE_COUNT).flatMap((routeId) => {
-    const path = getRoutePath(catalog, routeId);
-    return path ? [path.coords] : [];
+    // The raw shape is enough here, and aligning it with its stops is slow.
+    const coords =
+      catalog.getShapeCoords(routeId) ?? getRoutePath(catalog, routeId)?.coords;
+    return coords ? [coords] : [];
   });
 }
