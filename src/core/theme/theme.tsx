@@ -5,7 +5,8 @@ import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { MAX_FONT_SCALE } from './tokens';
 
 /** Below this width, in points at 100% text, a row no longer fits on one line. */
-const MIN_ROW_WIDTH = 300;
+const MIN_ROW_WIDTH = 310;
+const REGULAR_ROW_WIDTH = 360;
 
 export interface Theme {
   readonly colors: Colors;
@@ -14,6 +15,8 @@ export interface Theme {
   readonly fontScale: number;
   /** Whether text is so large for the screen that rows must stack vertically. */
   readonly isLargeText: boolean;
+  /** Whether a row fits on one line only with compact parts. */
+  readonly isNarrow: boolean;
 }
 
 const ThemeContext = createContext<Theme>({
@@ -21,6 +24,7 @@ const ThemeContext = createContext<Theme>({
   isDark: false,
   fontScale: 1,
   isLargeText: false,
+  isNarrow: false,
 });
 
 export function ThemeProvider({
@@ -31,16 +35,18 @@ export function ThemeProvider({
   const isDark = useColorScheme() === 'dark';
   const dimensions = useWindowDimensions();
   const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
-  const isLargeText =
-    fontScale >= 1.5 || dimensions.width / fontScale < MIN_ROW_WIDTH;
+  const rowWidth = dimensions.width / fontScale;
+  const isLargeText = fontScale >= 1.5 || rowWidth < MIN_ROW_WIDTH;
+  const isNarrow = !isLargeText && rowWidth < REGULAR_ROW_WIDTH;
   const theme = useMemo(
     () => ({
       colors: isDark ? DARK_COLORS : LIGHT_COLORS,
       isDark,
       fontScale,
       isLargeText,
+      isNarrow,
     }),
-    [isDark, fontScale, isLargeText]
+    [isDark, fontScale, isLargeText, isNarrow]
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

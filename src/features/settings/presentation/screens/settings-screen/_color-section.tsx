@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
 import { Card, Divider } from '@/core/components/card';
 import { SectionTitle } from '@/core/components/section-title';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
-import { spacing } from '@/core/theme/tokens';
 
 import { settingsMessages } from '../../i18n';
 import { useSettingsStore } from '../../settings-context';
+import { SectionHint } from './_section-hint';
 import { ThresholdRow } from './_threshold-row';
 
 export function ColorSection(): ReactNode {
@@ -36,13 +35,7 @@ export function ColorSection(): ReactNode {
           formatValue={common.minutes}
         />
       </Card>
-      <AppText variant="secondary" style={styles.hint}>
-        {t.coloursHint(imminentMin, tightMin)}
-      </AppText>
+      <SectionHint text={t.coloursHint(imminentMin, tightMin)} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-});

@@ -15,6 +15,7 @@ import { spacing } from '@/core/theme/tokens';
 import { SPEECH_LANGUAGES } from '../../../domain/settings';
 import { settingsMessages, SPEECH_LANGUAGE_NAMES } from '../../i18n';
 import { useSettingsStore } from '../../settings-context';
+import { SectionHint } from './_section-hint';
 import { SwitchIndicator } from './_switch-indicator';
 import { ThresholdRow } from './_threshold-row';
 
@@ -56,14 +57,12 @@ export function PromptSection({
         <ThresholdRow
           name="promptStopsBefore"
           title={t.firstPrompt}
-          detail={t.beforeStop}
           formatValue={common.stops}
         />
         <Divider />
         <ThresholdRow
           name="promptMeters"
           title={t.secondPrompt}
-          detail={t.beforeStop}
           formatValue={common.distance}
         />
         <Divider />
@@ -74,6 +73,7 @@ export function PromptSection({
           trailing={<Icon glyph={Volume2} color={colors.accent} />}
         />
       </Card>
+      <SectionHint text={t.promptsHint} />
     </View>
   );
 }

@@ -20,7 +20,6 @@ import { useSettingsStore } from '../../settings-context';
 interface ThresholdRowProps {
   readonly name: ThresholdName;
   readonly title: string;
-  readonly detail?: string;
   readonly swatchColor?: string;
   readonly formatValue: (value: number) => string;
 }
@@ -29,7 +28,6 @@ interface ThresholdRowProps {
 export function ThresholdRow({
   name,
   title,
-  detail,
   swatchColor,
   formatValue,
 }: ThresholdRowProps): ReactNode {
@@ -52,12 +50,7 @@ export function ThresholdRow({
         {swatchColor !== undefined && (
           <View style={[styles.swatch, { backgroundColor: swatchColor }]} />
         )}
-        <View style={styles.text}>
-          <AppText>{title}</AppText>
-          {detail !== undefined && (
-            <AppText variant="secondary">{detail}</AppText>
-          )}
-        </View>
+        <AppText style={styles.text}>{title}</AppText>
       </View>
       <View style={styles.stepper}>
         <IconButton
