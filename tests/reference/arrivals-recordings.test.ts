@@ -8,6 +8,7 @@ import {
 } from '@/features/arrivals/domain/bus-positions';
 import type { EtaScope } from '@/features/arrivals/domain/eta-feed';
 import type { Catalog } from '@/features/catalog/domain/catalog';
+import { getVisitDestName } from '@/features/catalog/domain/route-visits';
 
 import { readReferenceText } from '../../scripts/reference-server/reference-network';
 import { loadCatalog } from '../../scripts/support/load-catalog';
@@ -215,6 +216,18 @@ describe('Citybus', () => {
       });
       return { times, rows: response.data };
     }
+
+    it('names the recorded destination at every boarding stop', () => {
+      const route = builtCatalog.getRoute('ctb-N8P-out')!;
+      route.stopIds.slice(0, -1).forEach((stopId, stopIndex) => {
+        const row = checks
+          .flatMap(({ response }) => response.data)
+          .find(
+            ({ stop, seq }) => `ctb-${stop}` === stopId && seq === stopIndex + 1
+          );
+        expect(getVisitDestName(route, stopIndex)['zh-Hant']).toBe(row.dest_tc);
+      });
+    });
 
     it('keeps every bus between the termini, whatever its direction code', async () => {
       for (let stopIndex = 1; stopIndex < 28; stopIndex += 1) {

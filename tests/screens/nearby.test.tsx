@@ -48,6 +48,22 @@ describe('rows', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the origin on the return half of a loop', async () => {
+    const loop = {
+      id: 'ctb-8-out',
+      stopIds: ['ctb-Z', 'ctb-B', 'ctb-Z'],
+      destName: { en: 'Beta Road', 'zh-Hant': '乙', 'zh-Hans': '乙' },
+      returnStartIndex: 1,
+    };
+    await renderWithEtas([300], {
+      initialUrl: '/nearby',
+      dependencies: createFakeDependencies(
+        createTestBundledCatalog({ ...NETWORK, routes: [loop] })
+      ),
+    });
+    expect(getRow(/^Citybus 8 to Pier/).getByText('Pier')).toBeOnTheScreen();
+  });
+
   it('collapses the routes that do not run now', async () => {
     await renderWithEtas([300], createOptions());
     expect(getRouteNumbers()).toEqual(['1', '3']);

@@ -43,6 +43,12 @@ const NETWORK = {
       ],
     },
     { id: 'kmb-1-in-1', stopIds: [...STOP_IDS].reverse() },
+    {
+      id: 'kmb-8-out-1',
+      stopIds: ['kmb-A', 'kmb-B', 'kmb-A'],
+      destName: { en: 'Pier', 'zh-Hant': '碼頭', 'zh-Hans': '码头' },
+      returnStartIndex: 1,
+    },
     { id: 'kmb-15B-in-1', stopIds: ['kmb-A', 'kmb-missing', 'kmb-C'] },
   ],
 };
@@ -179,4 +185,9 @@ describe('schedule', () => {
     await pressControl('button', 'Schedule');
     expect(screen.getByText(/No timetable is published/)).toBeOnTheScreen();
   });
+});
+
+it('heads a joined loop as circular', async () => {
+  await openRoute('kmb-8-out-1');
+  expect(screen.getByText('To Pier (Circular)')).toBeOnTheScreen();
 });

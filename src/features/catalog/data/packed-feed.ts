@@ -19,7 +19,7 @@ import { completeSteps, mapInSteps, type Steps } from '../domain/steps';
 import { estimateStopHeadings } from '../domain/stop-headings';
 import { decodeTimetable, encodeTimetable } from './timetable-codec';
 
-export const PACKED_FEED_VERSION = 1;
+export const PACKED_FEED_VERSION = 2;
 
 export const MICRODEGREES_PER_DEGREE = 1e6;
 
@@ -53,6 +53,7 @@ export interface PackedRoutes {
   readonly originIndexes: readonly number[];
   readonly destIndexes: readonly number[];
   readonly terminusNames: readonly LocalizedText[];
+  readonly returnStartIndexes: readonly (number | null)[];
   readonly stopIndexes: readonly (readonly number[])[];
   /** The index of each route direction's regular service, ascending. */
   readonly primaryIndexes: readonly number[];
@@ -137,6 +138,7 @@ function* packRoutes(
     originIndexes: routes.map((route) => getNameIndex(route.originName)),
     destIndexes: routes.map((route) => getNameIndex(route.destName)),
     terminusNames,
+    returnStartIndexes: routes.map((route) => route.returnStartIndex ?? null),
     stopIndexes: yield* mapInSteps(routes, (route) =>
       route.stopIds.map((stopId) => stopIndexesById.get(stopId) ?? -1)
     ),
@@ -206,6 +208,7 @@ export function unpackRoute(
     isCircular: routes.circularFlags[index] ?? false,
     originName: terminusNames[routes.originIndexes[index] ?? -1] ?? EMPTY_NAME,
     destName: terminusNames[routes.destIndexes[index] ?? -1] ?? EMPTY_NAME,
+    returnStartIndex: routes.returnStartIndexes[index] ?? undefined,
     stopIds: (routes.stopIndexes[index] ?? []).map(
       (stopIndex) => stopIds[stopIndex] ?? ''
     ),

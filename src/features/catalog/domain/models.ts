@@ -40,6 +40,11 @@ export interface Route {
   readonly isCircular: boolean;
   readonly originName: LocalizedText;
   readonly destName: LocalizedText;
+  /**
+   * On a loop that was joined from two stop lists, the first stop index at
+   * which the bus shows `originName` as its destination.
+   */
+  readonly returnStartIndex?: number;
   /** In travel order. An id can occur twice, and can lack a stop record. */
   readonly stopIds: readonly string[];
 }

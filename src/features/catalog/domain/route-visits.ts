@@ -1,3 +1,5 @@
+import type { LocalizedText } from '@/core/i18n/language';
+
 import type { Route, StopVisit } from './models';
 
 /** Returns the calls of `route` in travel order. */
@@ -7,4 +9,13 @@ export function listRouteVisits(route: Route): StopVisit[] {
     stopId,
     stopIndex,
   }));
+}
+
+/** Returns the destination that a bus of `route` shows at `stopIndex`. */
+export function getVisitDestName(
+  route: Route,
+  stopIndex: number
+): LocalizedText {
+  const isReturning = stopIndex >= (route.returnStartIndex ?? Infinity);
+  return isReturning ? route.originName : route.destName;
 }

@@ -1,6 +1,6 @@
 import type { Language } from '@/core/i18n/language';
 
-import type { OperatorId, RouteGroup, Stop } from '../domain/models';
+import type { OperatorId, Route, RouteGroup, Stop } from '../domain/models';
 import { catalogMessages } from './i18n';
 
 export function formatOperators(
@@ -11,15 +11,27 @@ export function formatOperators(
   return operatorIds.map((id) => t.operators[id]).join(t.listSeparator);
 }
 
+/** Returns the destination of a whole route, marking a joined loop as such. */
+export function formatRouteDestination(
+  route: Route,
+  language: Language
+): string {
+  const destination = route.destName[language];
+  return route.returnStartIndex === undefined
+    ? destination
+    : catalogMessages[language].circularDestination(destination);
+}
+
 /** Returns a spoken label such as "KMB 1A to Star Ferry". */
 export function describeRouteGroup(
   { operatorIds, primaryRoute }: RouteGroup,
-  language: Language
+  language: Language,
+  destination = formatRouteDestination(primaryRoute, language)
 ): string {
   return catalogMessages[language].describeRoute(
     formatOperators(operatorIds, language),
     primaryRoute.number,
-    primaryRoute.destName[language]
+    destination
   );
 }
 

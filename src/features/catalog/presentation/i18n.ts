@@ -13,6 +13,7 @@ export const catalogMessages = defineMessages({
     listSeparator: ', ',
     unknownStop: 'Unnamed stop',
     toDestination: (destination: string) => `To ${destination}`,
+    circularDestination: (destination: string) => `${destination} (Circular)`,
     describeRoute: (operators: string, number: string, destination: string) =>
       `${operators} ${number} to ${destination}`,
     downloading: 'Downloading routes…',
@@ -32,6 +33,7 @@ export const catalogMessages = defineMessages({
     listSeparator: '、',
     unknownStop: '未命名車站',
     toDestination: (destination) => `往${destination}`,
+    circularDestination: (destination) => `${destination}（循環線）`,
     describeRoute: (operators, number, destination) =>
       `${operators} ${number}，往${destination}`,
     downloading: '正在下載路線…',
@@ -50,6 +52,7 @@ export const catalogMessages = defineMessages({
     listSeparator: '、',
     unknownStop: '未命名车站',
     toDestination: (destination) => `往${destination}`,
+    circularDestination: (destination) => `${destination}（循环线）`,
     describeRoute: (operators, number, destination) =>
       `${operators} ${number}，开往${destination}`,
     downloading: '正在下载路线…',

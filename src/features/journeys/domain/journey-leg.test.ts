@@ -39,3 +39,24 @@ it.each([
     expect(result._unsafeUnwrapErr()).toBe(expectedError);
   }
 );
+
+it.each([
+  [0, 'Turning point'],
+  [1, 'kmb-A'],
+])(
+  'names the destination of a loop that is boarded at index %d',
+  (boardStopIndex, expectedName) => {
+    const loop = {
+      id: 'kmb-8-out-1',
+      stopIds: ['kmb-A', 'kmb-B', 'kmb-C', 'kmb-A'],
+      destName: { en: 'Turning point', 'zh-Hant': '乙', 'zh-Hans': '乙' },
+      returnStartIndex: 1,
+    };
+    const leg = createJourneyLeg(
+      createTestCatalog({ ...JOURNEY_NETWORK, routes: [loop] }),
+      { routeId: loop.id, boardStopIndex, alightStopIndex: 2 }
+    )._unsafeUnwrap();
+
+    expect(leg.routeDestName.en).toBe(expectedName);
+  }
+);

@@ -2,6 +2,7 @@ import { err, ok, type Result } from 'neverthrow';
 
 import type { ArrivalTarget } from '@/features/arrivals/domain/models';
 import type { Catalog } from '@/features/catalog/domain/catalog';
+import { getVisitDestName } from '@/features/catalog/domain/route-visits';
 
 import type { JourneyLeg, LegSelection, PickedStop, SavedStop } from './models';
 import { estimateRideMinutes } from './ride-estimate';
@@ -37,7 +38,7 @@ export function createJourneyLeg(
     routeId,
     routeNumber: route.number,
     operatorId: route.operatorId,
-    routeDestName: route.destName,
+    routeDestName: getVisitDestName(route, boardStopIndex),
     boardStopId: boardStop.id,
     boardStopIndex,
     boardStop: toSavedStop(boardStop),

@@ -9,6 +9,7 @@ import {
   type VisibleIndexes,
 } from '@/core/react/visible-indexes';
 import { useClock } from '@/core/time/use-clock';
+import { getVisitDestName } from '@/features/catalog/domain/route-visits';
 import { describeRouteGroup } from '@/features/catalog/presentation/catalog-labels';
 import { RouteRow } from '@/features/catalog/presentation/components/route-row';
 
@@ -61,8 +62,9 @@ export const ArrivalRow = memo(function ArrivalRow({
   const etas = useUpcomingEtas(arrivals).slice(0, showsLaterBuses ? 3 : 1);
   const [nextEta, ...laterEtas] = etas;
   const note = useArrivalsNote(arrivals, visit);
+  const destination = getVisitDestName(route, visit.stopIndex)[language];
   const spokenParts = [
-    describeRouteGroup({ ...routeGroup, primaryRoute: route }, language),
+    describeRouteGroup(routeGroup, language, destination),
     useSpokenEtas(etas),
     note,
   ];
@@ -81,7 +83,7 @@ export const ArrivalRow = memo(function ArrivalRow({
       }
     >
       <AppText variant="rowTitle" weight={500}>
-        {route.destName[language]}
+        {destination}
       </AppText>
       {laterEtas.length > 0 && <LaterBuses etas={laterEtas} />}
       {note !== null && <AppText variant="secondary">{note}</AppText>}

@@ -8,7 +8,7 @@ type Predicate = (value: unknown) => boolean;
 
 const isString: Predicate = (value) => typeof value === 'string';
 const isBoolean: Predicate = (value) => typeof value === 'boolean';
-const isHeading: Predicate = (value) =>
+const isNumberOrNull: Predicate = (value) =>
   value === null || Number.isFinite(value);
 const isName: Predicate = (value) =>
   LANGUAGES.every((language) => isString((value as LocalizedText)[language]));
@@ -48,7 +48,7 @@ export function hasValidColumns(feed: PackedFeed): boolean {
       [stops.englishNames, isString],
       [stops.traditionalNames, isString],
       [stops.simplifiedNames, isString],
-      [stops.headings, isHeading],
+      [stops.headings, isNumberOrNull],
     ]) &&
     hasColumns(routes.ids.length, [
       [routes.ids, isString],
@@ -61,6 +61,7 @@ export function hasValidColumns(feed: PackedFeed): boolean {
       [routes.circularFlags, isBoolean],
       [routes.originIndexes, Number.isInteger],
       [routes.destIndexes, Number.isInteger],
+      [routes.returnStartIndexes, isNumberOrNull],
       [routes.stopIndexes, isIndexList],
     ]) &&
     routes.terminusNames.every(isName) &&

@@ -22,6 +22,12 @@ it('joins two overlapping halves into one loop', () => {
   ]);
 });
 
+it('starts the return half of a loop at the first inbound stop', () => {
+  expect(createRoutes('abcdef', 'cdefgha')).toMatchObject([
+    { returnStartIndex: 2 },
+  ]);
+});
+
 it('keeps a stop of the overlap that only one half lists', () => {
   const [loop] = createRoutes('abcXdef', 'cdeYfga');
   expect(loop.stopIds.join('')).toBe('abcXdeYfga');

@@ -16,6 +16,8 @@ export interface CitybusListing extends TerminusNames {
 
 export type StopIdsByDirection = Readonly<Record<Direction, readonly string[]>>;
 
+type Loop = Pick<Route, 'stopIds' | 'returnStartIndex'>;
+
 /** Merges two lists of one road section, of which either can skip stops. */
 function mergeOverlap(
   outboundIds: readonly string[],
@@ -37,7 +39,7 @@ function mergeOverlap(
  *
  * @returns The whole loop, or undefined if the lists are not such halves.
  */
-function joinLoopHalves(lists: StopIdsByDirection): string[] | undefined {
+function joinLoopHalves(lists: StopIdsByDirection): Loop | undefined {
   const startIndex = lists.out.findIndex((stopId) => stopId === lists.in[0]);
   if (startIndex <= 0) return undefined;
   const outboundTail = lists.out.slice(startIndex);
@@ -45,11 +47,12 @@ function joinLoopHalves(lists: StopIdsByDirection): string[] | undefined {
   const inboundHead = lists.in.slice(0, endIndex + 1);
   const sharedIds = outboundTail.filter((id) => inboundHead.includes(id));
   if (sharedIds.length < MIN_LOOP_OVERLAP_COUNT) return undefined;
-  return [
+  const stopIds = [
     ...lists.out.slice(0, startIndex),
     ...mergeOverlap(outboundTail, inboundHead),
     ...lists.in.slice(endIndex + 1),
   ];
+  return { stopIds, returnStartIndex: startIndex };
 }
 
 function createRoute(
@@ -80,9 +83,10 @@ export function createCitybusRoutes(
   lists: StopIdsByDirection,
   previousRoutes: readonly Route[]
 ): readonly Route[] {
-  const loopStopIds = joinLoopHalves(lists);
-  if (loopStopIds) {
-    return [{ ...createRoute(listing, 'out', loopStopIds), isCircular: true }];
+  const loop = joinLoopHalves(lists);
+  if (loop) {
+    const route = createRoute(listing, 'out', loop.stopIds);
+    return [{ ...route, ...loop, isCircular: true }];
   }
   const routes = (['out', 'in'] as const)
     .filter((direction) => lists[direction].length > 0)

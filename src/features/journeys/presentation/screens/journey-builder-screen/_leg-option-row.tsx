@@ -6,6 +6,7 @@ import { Icon } from '@/core/components/icon';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
+import { getVisitDestName } from '@/features/catalog/domain/route-visits';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { describeRouteGroup } from '@/features/catalog/presentation/catalog-labels';
 import { RouteRow } from '@/features/catalog/presentation/components/route-row';
@@ -32,6 +33,7 @@ export function LegOptionRow({
   const { routeGroup, boardStopIndex, alightStopIndex, nextRoute } = option;
 
   const route = catalog.getRoute(option.routeId) ?? routeGroup.primaryRoute;
+  const destination = getVisitDestName(route, boardStopIndex)[language];
   const alightStop = catalog.getStop(
     route.stopIds[alightStopIndex ?? -1] ?? ''
   );
@@ -49,7 +51,11 @@ export function LegOptionRow({
   return (
     <RouteRow
       routeGroup={routeGroup}
-      spokenLabel={[describeRouteGroup(routeGroup, language), outcome, ...facts]
+      spokenLabel={[
+        describeRouteGroup(routeGroup, language, destination),
+        outcome,
+        ...facts,
+      ]
         .filter(Boolean)
         .join(', ')}
       trailing={
@@ -59,7 +65,7 @@ export function LegOptionRow({
       }
       onPress={onPress}
     >
-      <AppText variant="rowTitle">{route.destName[language]}</AppText>
+      <AppText variant="rowTitle">{destination}</AppText>
       {outcome !== undefined && (
         <AppText
           variant="secondary"

@@ -18,7 +18,9 @@ import { useLanguage } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 import type { Stop } from '@/features/catalog/domain/models';
+import { getVisitDestName } from '@/features/catalog/domain/route-visits';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
+import { formatRouteDestination } from '@/features/catalog/presentation/catalog-labels';
 import { RouteLabel } from '@/features/catalog/presentation/components/route-label';
 import { catalogMessages } from '@/features/catalog/presentation/i18n';
 
@@ -46,11 +48,14 @@ function RouteHeading({
   const routeGroup = catalog.getRouteGroup(routeId);
   if (!route || !routeGroup) return null;
   const boardStop = catalog.getStop(route.stopIds[boardStopIndex] ?? '');
+  const destination = boardStop
+    ? getVisitDestName(route, boardStopIndex)[language]
+    : formatRouteDestination(route, language);
   return (
     <View style={styles.heading}>
       <RouteLabel routeGroup={routeGroup} isTitle />
       <AppText variant="rowTitle">
-        {catalogMessages[language].toDestination(route.destName[language])}
+        {catalogMessages[language].toDestination(destination)}
       </AppText>
       {boardStop && (
         <AppText variant="secondary">

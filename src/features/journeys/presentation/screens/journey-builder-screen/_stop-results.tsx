@@ -13,7 +13,10 @@ import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
 import type { RouteGroup, StopGroup } from '@/features/catalog/domain/models';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
-import { describeRouteGroup } from '@/features/catalog/presentation/catalog-labels';
+import {
+  describeRouteGroup,
+  formatRouteDestination,
+} from '@/features/catalog/presentation/catalog-labels';
 import { RouteRow } from '@/features/catalog/presentation/components/route-row';
 import { catalogMessages } from '@/features/catalog/presentation/i18n';
 
@@ -97,7 +100,8 @@ export function RouteResults({
       <SectionTitle title={t.routes} />
       <Card>
         {routeGroups.map((routeGroup, index) => {
-          const { id, originName, destName } = routeGroup.primaryRoute;
+          const { primaryRoute } = routeGroup;
+          const { id, originName } = primaryRoute;
           return (
             <Fragment key={id}>
               {index > 0 && <Divider />}
@@ -112,7 +116,9 @@ export function RouteResults({
                 onPress={() => onOpen(id)}
               >
                 <AppText variant="rowTitle">
-                  {toDestination(destName[language])}
+                  {toDestination(
+                    formatRouteDestination(primaryRoute, language)
+                  )}
                 </AppText>
                 <AppText variant="secondary">
                   {t.fromOrigin(originName[language])}

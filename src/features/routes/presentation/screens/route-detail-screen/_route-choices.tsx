@@ -14,6 +14,7 @@ import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 import type { Route, RouteGroup } from '@/features/catalog/domain/models';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
+import { formatRouteDestination } from '@/features/catalog/presentation/catalog-labels';
 import { catalogMessages } from '@/features/catalog/presentation/i18n';
 
 import { routeDetailMessages } from '../../i18n';
@@ -35,7 +36,8 @@ function DirectionToggle({ route, routeGroup }: RouteChoicesProps): ReactNode {
   const language = useLanguage();
   const { isLargeText } = useTheme();
   const opposite = useCatalog().getOppositeRouteGroup(route.id)?.primaryRoute;
-  const getLabel = ({ destName }: Route) => toDestination(destName[language]);
+  const getLabel = (each: Route): string =>
+    toDestination(formatRouteDestination(each, language));
 
   if (opposite && !isLargeText) {
     const isFirst = routeGroup.primaryRoute.direction === 'out';

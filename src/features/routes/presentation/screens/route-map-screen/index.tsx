@@ -13,7 +13,10 @@ import type { Route } from '@/features/catalog/domain/models';
 import { getRoutePath } from '@/features/catalog/domain/route-geometry';
 import { listRouteVisits } from '@/features/catalog/domain/route-visits';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
-import { formatOperators } from '@/features/catalog/presentation/catalog-labels';
+import {
+  formatOperators,
+  formatRouteDestination,
+} from '@/features/catalog/presentation/catalog-labels';
 import { useLocationStore } from '@/features/location/presentation/location-context';
 import type { MapFocus } from '@/features/map/domain/map-scene';
 import { createRouteLine } from '@/features/map/domain/route-line';
@@ -101,7 +104,7 @@ function RouteMap({
           <SelectedStop
             visit={visit}
             routeVisits={visits}
-            destination={route.destName[language]}
+            destination={formatRouteDestination(route, language)}
             onSelect={stepToStop}
           />
         )}
