@@ -49,6 +49,8 @@ const NETWORK = {
       destName: { en: 'Pier', 'zh-Hant': '碼頭', 'zh-Hans': '码头' },
       returnStartIndex: 1,
     },
+    { id: 'kmb-84M-out-1', stopIds: ['kmb-A', 'kmb-E'] },
+    { id: 'kmb-84M-out-3', stopIds: ['kmb-E', 'kmb-A'] },
     { id: 'kmb-15B-in-1', stopIds: ['kmb-A', 'kmb-missing', 'kmb-C'] },
   ],
 };
@@ -191,3 +193,15 @@ it('heads a joined loop as circular', async () => {
   await openRoute('kmb-8-out-1');
   expect(screen.getByText('To Pier (Circular)')).toBeOnTheScreen();
 });
+
+it.each(['kmb-84M-out-1', 'kmb-84M-out-3'])(
+  'keeps the order of two directions with one code on %s',
+  async (routeId) => {
+    await openRoute(routeId);
+    const labels = screen.getAllByText(/^To kmb-/);
+    expect(labels.map(({ props }) => props.children)).toEqual([
+      'To kmb-E',
+      'To kmb-A',
+    ]);
+  }
+);

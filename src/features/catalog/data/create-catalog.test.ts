@@ -109,6 +109,39 @@ describe('route groups', () => {
     ]);
   });
 
+  it('separate a return trip that is coded outbound too', () => {
+    const catalog = createNetworkCatalog([
+      createRoute('kmb-84M-out-1', 'ABC'),
+      createRoute('kmb-84M-out-3', 'CDA'),
+    ]);
+
+    expect(getRouteIds(catalog.getOppositeRouteGroup('kmb-84M-out-1'))).toEqual(
+      ['kmb-84M-out-3']
+    );
+  });
+
+  it('put a return trip that shares no segment in the inbound direction', () => {
+    const catalog = createNetworkCatalog([
+      createRoute('kmb-17-out-1', 'ABC'),
+      createRoute('kmb-17-in-1', 'CBA'),
+      createRoute('kmb-17-out-2', 'CDA'),
+    ]);
+
+    expect(getRouteIds(catalog.getRouteGroup('kmb-17-out-2'))).toEqual([
+      'kmb-17-in-1',
+      'kmb-17-out-2',
+    ]);
+  });
+
+  it('keep the variants of a circular route together', () => {
+    const catalog = createNetworkCatalog([
+      createRoute('kmb-2-out-1', 'ABCA'),
+      createRoute('kmb-2-out-2', 'ADCA'),
+    ]);
+
+    expect(catalog.getRouteGroup('kmb-2-out-2')?.routes).toHaveLength(2);
+  });
+
   it('keep operators and regions that share a number apart', () => {
     const catalog = createNetworkCatalog([
       createRoute('kmb-1-out-1'),

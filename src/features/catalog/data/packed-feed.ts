@@ -75,9 +75,9 @@ function toMicrodegrees(degrees: number): number {
 
 function* packStops(
   network: FeedNetwork,
+  stopsById: ReadonlyMap<string, Stop>,
   routes: readonly Route[]
 ): Steps<PackedStops> {
-  const stopsById = new Map(network.stops.map((stop) => [stop.id, stop]));
   const stops = [...stopsById.values()].sort(
     (first, second) =>
       first.lat - second.lat || compareStrings(first.id, second.id)
@@ -151,9 +151,14 @@ function* packRoutes(
 /** Packs `network`. The result does not depend on the order of its lists. */
 export function* packFeedInSteps(network: FeedNetwork): Steps<PackedFeed> {
   const { feedId, fetchedAt, timetablesByRouteId } = network;
-  const variantLists = groupRouteVariants(network.routes);
+  const stopsById = new Map(network.stops.map((stop) => [stop.id, stop]));
   yield;
-  const stops = yield* packStops(network, variantLists.flat());
+  const variantLists = groupRouteVariants(
+    { getStop: (stopId) => stopsById.get(stopId) },
+    network.routes
+  );
+  yield;
+  const stops = yield* packStops(network, stopsById, variantLists.flat());
   yield;
   const routes = yield* packRoutes(variantLists, stops.ids);
   yield;

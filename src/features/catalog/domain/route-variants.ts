@@ -1,6 +1,16 @@
+import { getDistanceMeters } from '@/core/geo/coordinates';
+
+import type { Catalog } from './catalog';
 import { compareStrings, groupByKey } from './collections';
-import type { Route } from './models';
+import type { Direction, Route } from './models';
 import { compareRouteNumbers } from './route-search';
+
+/** The arrival and departure stops of one terminus can be this far apart. */
+const MAX_TERMINUS_METERS = 250;
+/** Closer termini do not show which way a route runs. */
+const MIN_TERMINI_SEPARATION_METERS = 600;
+
+type StopSource = Pick<Catalog, 'getStop'>;
 
 /** The regular service first. The id makes the order total. */
 function compareVariants(first: Route, second: Route): number {
@@ -19,29 +29,55 @@ function countSharedSegments(variant: Route, route: Route): number {
   }).length;
 }
 
+/** Returns whether `variant` runs from the last stop of `route` to its first. */
+function isReturnTrip(
+  { getStop }: StopSource,
+  variant: Route,
+  route: Route
+): boolean {
+  if (variant.isCircular || route.isCircular) return false;
+  const start = getStop(route.stopIds[0] ?? '');
+  const end = getStop(route.stopIds.at(-1) ?? '');
+  const variantStart = getStop(variant.stopIds[0] ?? '');
+  const variantEnd = getStop(variant.stopIds.at(-1) ?? '');
+  if (!start || !end || !variantStart || !variantEnd) return false;
+  return (
+    getDistanceMeters(start, end) > MIN_TERMINI_SEPARATION_METERS &&
+    getDistanceMeters(variantStart, end) <= MAX_TERMINUS_METERS &&
+    getDistanceMeters(variantEnd, start) <= MAX_TERMINUS_METERS
+  );
+}
+
 /**
- * A minibus or MTR Bus special trip that runs one way is always listed as
- * outbound, so a variant belongs to the direction whose stops it follows.
+ * A special trip that runs one way is often listed as outbound, so a variant
+ * belongs to the direction whose termini or stops it follows.
  */
-function groupByTravelDirection(sortedRoutes: Route[]): Route[][] {
+function groupByTravelDirection(
+  source: StopSource,
+  sortedRoutes: Route[]
+): Route[][] {
   const outbound = sortedRoutes.find((route) => route.direction === 'out');
-  const inbound = sortedRoutes.find((route) => route.direction === 'in');
-  if (!outbound || !inbound) return [sortedRoutes];
+  if (!outbound) return [sortedRoutes];
+  const inbound =
+    sortedRoutes.find((route) => route.direction === 'in') ??
+    sortedRoutes.find((route) => isReturnTrip(source, route, outbound));
+  if (!inbound) return [sortedRoutes];
 
   const variants = sortedRoutes.filter(
     (route) => route !== outbound && route !== inbound
   );
-  const variantsByDirection = groupByKey(variants, (variant) => {
+  const variantsByDirection = groupByKey(variants, (variant): Direction => {
+    if (isReturnTrip(source, variant, outbound)) return 'in';
     const outboundLead =
       countSharedSegments(variant, outbound) -
       countSharedSegments(variant, inbound);
     if (outboundLead === 0) return variant.direction;
     return outboundLead > 0 ? 'out' : 'in';
   });
-  return [outbound, inbound].map((route) => [
-    route,
-    ...(variantsByDirection.get(route.direction) ?? []),
-  ]);
+  return [
+    [outbound, ...(variantsByDirection.get('out') ?? [])],
+    [inbound, ...(variantsByDirection.get('in') ?? [])],
+  ];
 }
 
 /**
@@ -49,7 +85,10 @@ function groupByTravelDirection(sortedRoutes: Route[]): Route[][] {
  * Numbers are in natural order, outbound precedes inbound, and each group
  * starts with its regular service.
  */
-export function groupRouteVariants(routes: readonly Route[]): Route[][] {
+export function groupRouteVariants(
+  source: StopSource,
+  routes: readonly Route[]
+): Route[][] {
   const sortedRoutes = [...routes].sort(
     (first, second) =>
       compareRouteNumbers(first.number, second.number) ||
@@ -60,5 +99,7 @@ export function groupRouteVariants(routes: readonly Route[]): Route[][] {
     sortedRoutes,
     (route) => `${route.number} ${route.region}`
   );
-  return [...routesByLine.values()].flatMap(groupByTravelDirection);
+  return [...routesByLine.values()].flatMap((lineRoutes) =>
+    groupByTravelDirection(source, lineRoutes)
+  );
 }

@@ -40,7 +40,10 @@ function DirectionToggle({ route, routeGroup }: RouteChoicesProps): ReactNode {
     toDestination(formatRouteDestination(each, language));
 
   if (opposite && !isLargeText) {
-    const isFirst = routeGroup.primaryRoute.direction === 'out';
+    const { direction, id } = routeGroup.primaryRoute;
+    // A feed can list both directions as outbound.
+    const isFirst =
+      direction === opposite.direction ? id < opposite.id : direction === 'out';
     const routes = isFirst ? [route, opposite] : [opposite, route];
     return (
       <View style={styles.direction}>
