@@ -40,6 +40,19 @@ it('keeps two directions that share three stops at the turning point', () => {
   ]);
 });
 
+it.each([
+  ['two stops', 'cdea', 1],
+  ['one stop', 'dea', 2],
+])(
+  'joins a known loop only from two shared stops: %s',
+  (_, inbound, routeCount) => {
+    const lists = { out: [...'abcd'], in: [...inbound] };
+    expect(
+      createCitybusRoutes({ ...LISTING, number: '94A' }, lists, [])
+    ).toHaveLength(routeCount);
+  }
+);
+
 it('keeps two directions that call at the same stops in reverse', () => {
   expect(createRoutes('abcdef', 'fedcba')).toHaveLength(2);
 });

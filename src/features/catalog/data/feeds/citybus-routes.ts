@@ -9,6 +9,13 @@ import {
 /** Two-way routes to Stanley share three stops at their turning point. */
 const MIN_LOOP_OVERLAP_COUNT = 4;
 
+/**
+ * The Transport Department lists these as circular, but their halves overlap by
+ * no more stops than those of the two-way routes 6, 7, 63, 73, 260 and 307.
+ */
+const SHORT_OVERLAP_LOOP_NUMBERS = new Set(['1M', '94A', '720', '720P', 'N8']);
+const MIN_SHORT_OVERLAP_COUNT = 2;
+
 /** A row of the route list. The names describe the outbound direction. */
 export interface CitybusListing extends TerminusNames {
   readonly number: string;
@@ -39,14 +46,20 @@ function mergeOverlap(
  *
  * @returns The whole loop, or undefined if the lists are not such halves.
  */
-function joinLoopHalves(lists: StopIdsByDirection): Loop | undefined {
+function joinLoopHalves(
+  routeNumber: string,
+  lists: StopIdsByDirection
+): Loop | undefined {
   const startIndex = lists.out.findIndex((stopId) => stopId === lists.in[0]);
   if (startIndex <= 0) return undefined;
   const outboundTail = lists.out.slice(startIndex);
   const endIndex = lists.in.findIndex((stopId) => stopId === lists.out.at(-1));
   const inboundHead = lists.in.slice(0, endIndex + 1);
   const sharedIds = outboundTail.filter((id) => inboundHead.includes(id));
-  if (sharedIds.length < MIN_LOOP_OVERLAP_COUNT) return undefined;
+  const minOverlapCount = SHORT_OVERLAP_LOOP_NUMBERS.has(routeNumber)
+    ? MIN_SHORT_OVERLAP_COUNT
+    : MIN_LOOP_OVERLAP_COUNT;
+  if (sharedIds.length < minOverlapCount) return undefined;
   const stopIds = [
     ...lists.out.slice(0, startIndex),
     ...mergeOverlap(outboundTail, inboundHead),
@@ -83,7 +96,7 @@ export function createCitybusRoutes(
   lists: StopIdsByDirection,
   previousRoutes: readonly Route[]
 ): readonly Route[] {
-  const loop = joinLoopHalves(lists);
+  const loop = joinLoopHalves(listing.number, lists);
   if (loop) {
     const route = createRoute(listing, 'out', loop.stopIds);
     return [{ ...route, ...loop, isCircular: true }];
