@@ -28,6 +28,7 @@ export interface EtaRow {
   /** Null for a row that only gives a remark. */
   readonly arrivalAtMs: number | null;
   readonly isScheduled: boolean;
+  readonly isFinalBus?: boolean;
   readonly remark: LocalizedText | null;
 }
 
@@ -135,8 +136,11 @@ export function collectPredictions(rows: readonly EtaRow[]): VisitPredictions {
     ({ arrivalAtMs, remark }) => arrivalAtMs === null && remark !== null
   );
   return {
-    predictions: rows.flatMap(({ arrivalAtMs, isScheduled, remark }) =>
-      arrivalAtMs === null ? [] : [{ arrivalAtMs, isScheduled, remark }]
+    predictions: rows.flatMap(
+      ({ arrivalAtMs, isScheduled, isFinalBus, remark }) =>
+        arrivalAtMs === null
+          ? []
+          : [{ arrivalAtMs, isScheduled, isFinalBus, remark }]
     ),
     remark: remarkRow?.remark ?? null,
   };

@@ -105,10 +105,21 @@ it("ignores a variant's reason for having no times", async () => {
   expect((await readRows([row])).remark).toBeNull();
 });
 
+it('flags the final bus and keeps its remark', async () => {
+  const { predictions } = await readRows([
+    createKmbRow({ rmk_en: 'Final Bus' }),
+  ]);
+  expect(predictions).toMatchObject([
+    { isFinalBus: true, remark: { en: 'Final Bus' } },
+  ]);
+});
+
 it('omits "Final Bus" on a joint route', async () => {
   const row = createKmbRow({ route: '101', dir: 'I', rmk_en: 'Final Bus' });
   const result = await readRows([row], 'leg', getTarget('kmb-101-in-1', 2));
-  expect(result.predictions).toMatchObject([{ remark: null }]);
+  expect(result.predictions).toMatchObject([
+    { isFinalBus: false, remark: null },
+  ]);
 });
 
 it.each([

@@ -55,6 +55,7 @@ function mapRow(row: InferType<typeof rowSchema>): KmbRow {
     stopSeq: row.seq,
     arrivalAtMs: parseTime(row.eta),
     isScheduled,
+    isFinalBus: row.rmk_en === FINAL_BUS_REMARK,
     remark: isScheduled
       ? null
       : createRemark(row.rmk_en, row.rmk_tc, row.rmk_sc),
@@ -118,8 +119,8 @@ function readVisit(
       )
       // Citybus can run after KMB's final bus.
       .map((row) =>
-        isJoint && row.remark?.en === FINAL_BUS_REMARK
-          ? { ...row, remark: null }
+        isJoint && row.isFinalBus
+          ? { ...row, isFinalBus: false, remark: null }
           : row
       )
   );

@@ -37,6 +37,7 @@ export interface EtaQuery {
 export interface Prediction {
   readonly arrivalAtMs: number;
   readonly isScheduled: boolean;
+  readonly isFinalBus?: boolean;
   readonly remark: LocalizedText | null;
 }
 

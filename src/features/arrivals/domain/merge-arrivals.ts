@@ -39,6 +39,7 @@ export function createVisitEtas(
     stopIndex,
     arrivalAt: new Date(prediction.arrivalAtMs).toISOString(),
     isScheduled: prediction.isScheduled,
+    isFinalBus: prediction.isFinalBus,
     remark: prediction.remark,
     fetchedAt,
   }));

@@ -6,6 +6,8 @@ export interface Eta extends StopVisit {
   readonly seq: number;
   readonly arrivalAt: string;
   readonly isScheduled: boolean;
+  /** True if the feed says that no bus follows on this service day. */
+  readonly isFinalBus?: boolean;
   readonly remark: LocalizedText | null;
   readonly fetchedAt: string;
 }

@@ -27,6 +27,7 @@ export const savedVisitsSchema: Schema<SavedVisit[]> = array(
         seq: number().required(),
         arrivalAt: timeSchema,
         isScheduled: boolean().required(),
+        isFinalBus: boolean(),
         remark: remarkSchema,
         fetchedAt: timeSchema,
       }).required()

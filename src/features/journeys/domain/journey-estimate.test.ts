@@ -130,6 +130,17 @@ describe('after the last live ETA', () => {
     });
   });
 
+  it('finds no bus after the one that the feed marks as final', () => {
+    const etas = createArrivals([7]).etas.map((eta) => ({
+      ...eta,
+      isFinalBus: true,
+    }));
+
+    expect(estimateTransfer(createArrivals([], { etas }))[1]).toEqual({
+      kind: 'noBus',
+    });
+  });
+
   it('finds no bus without a timetable', () => {
     expect(estimateTransfer(createArrivals([7]), { leg: FAR_LEG })[1]).toEqual({
       kind: 'noBus',

@@ -51,6 +51,7 @@ export function findScheduledEta({
     .getEquivalentVisits(target, leg.alightStopIndex)
     .map(({ routeId }) => routeId);
   const lastEta = etas.at(-1);
+  if (lastEta?.isFinalBus) return undefined;
   // No ETAs during service hours means that the timetable is not being run.
   if (!lastEta && isInService(catalog, routeIds, Date.parse(fetchedAt))) {
     return undefined;
