@@ -33,12 +33,7 @@ export function compareServiceStates(
   );
 }
 
-function getServiceState(
-  catalog: Catalog,
-  routeIds: readonly string[],
-  nowMs: number
-): ServiceState {
-  const isRunning = isInService(catalog, routeIds, nowMs);
+function toServiceState(isRunning: boolean | null): ServiceState {
   if (isRunning === null) return 'unknown';
   return isRunning ? 'running' : 'notRunning';
 }
@@ -78,7 +73,9 @@ export function listStopRoutes(
     const route = routeGroup.routes.find(({ id }) => routeIds.includes(id));
     const visit = visits.find(({ routeId }) => routeId === route?.id);
     if (!route || !visit) continue;
-    const serviceState = getServiceState(catalog, routeIds, nowMs);
+    const serviceState = toServiceState(
+      isInService(catalog, routeIds, nowMs, visit.stopIndex)
+    );
     stopRoutes.push({ routeGroup, route, visit, serviceState });
   }
   return stopRoutes.sort(

@@ -61,7 +61,12 @@ export function useArrivalsNote(
     const routeIds = catalog
       .getEquivalentVisits(target, target.alightStopIndex)
       .map(({ routeId }) => routeId);
-    const service = getServiceStatus(catalog, routeIds, emptyAtMs);
+    const service = getServiceStatus(
+      catalog,
+      routeIds,
+      emptyAtMs,
+      target.stopIndex
+    );
     return service.kind === 'notRunning' && service.nextStartMs !== null
       ? describeNextStart(service.nextStartMs, { nowMs: emptyAtMs, language })
       : null;

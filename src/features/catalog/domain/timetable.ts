@@ -12,8 +12,12 @@ import type { HeadwayBand } from './models';
 
 /** A route is in service from this long before a departure from the terminus. */
 const LEAD_MINUTES = 15;
-/** The last bus is still on the road for about this long. */
-const TRIP_MINUTES = 60;
+/**
+ * A bus reaches a stop within the base time, which covers an express section,
+ * plus a time for each earlier stop.
+ */
+const BASE_TRIP_MINUTES = 60;
+const TRIP_MINUTES_PER_STOP = 1.5;
 /** Covers a weekly service whose next day is a public holiday. */
 const NEXT_START_SEARCH_MS = 15 * DAY_MS;
 
@@ -110,18 +114,20 @@ function collectBands(
 }
 
 /**
- * Returns whether a bus of any of the routes is on the road or about to leave,
- * or null if none of them has a timetable.
+ * Returns whether a bus of any of the routes is about to leave or can still be
+ * on its way to `stopIndex`, or null if none of them has a timetable.
  */
 export function isInService(
   source: TimetableSource,
   routeIds: readonly string[],
-  nowMs: number
+  nowMs: number,
+  stopIndex = 0
 ): boolean | null {
   const bands = collectBands(routeIds, source.getServiceHours);
   if (bands.length === 0) return null;
+  const tripMinutes = BASE_TRIP_MINUTES + stopIndex * TRIP_MINUTES_PER_STOP;
   const days = listServiceDays(source, {
-    startMs: nowMs - TRIP_MINUTES * MINUTE_MS,
+    startMs: nowMs - tripMinutes * MINUTE_MS,
     endMs: nowMs + LEAD_MINUTES * MINUTE_MS,
   });
   return days.some((day) => bands.some((band) => overlapsDay(band, day)));
@@ -130,9 +136,10 @@ export function isInService(
 export function getServiceStatus(
   source: TimetableSource,
   routeIds: readonly string[],
-  nowMs: number
+  nowMs: number,
+  stopIndex = 0
 ): ServiceStatus {
-  const isRunning = isInService(source, routeIds, nowMs);
+  const isRunning = isInService(source, routeIds, nowMs, stopIndex);
   if (isRunning === null) return { kind: 'unknown' };
   if (isRunning) return { kind: 'running' };
 

@@ -81,3 +81,26 @@ it('prefers a stop where the route runs to a nearer special stop', () => {
     ])
   ).toEqual([['kmb-B', 'kmb-1-out-1']]);
 });
+
+it.each([
+  [0, 'notRunning'],
+  [30, 'running'],
+])(
+  'gives stop index %d the state %s 90 min after the last departure',
+  (stopIndex, serviceState) => {
+    const earlierStopIds = Array.from(
+      { length: stopIndex },
+      (_, index) => `kmb-${index}`
+    );
+    const route = {
+      id: 'kmb-1-out-1',
+      stopIds: [...earlierStopIds, 'kmb-A', 'kmb-Z'],
+      timetable: [createTestBand({ endMinute: 10 * 60 + 30 })],
+    };
+    const catalog = createTestCatalog({ stops: STOPS, routes: [route] });
+
+    expect(
+      findNearby(catalog, TEST_ORIGIN, WEDNESDAY_NOON_MS).stops
+    ).toMatchObject([{ stopRoutes: [{ serviceState }] }]);
+  }
+);
