@@ -8,6 +8,7 @@ import { DAY_MS, SECOND_MS } from '@/core/time/durations';
 import { textSchema } from '@/features/catalog/data/feeds/feed-schemas';
 import { mapRows } from '@/features/catalog/data/feeds/map-rows';
 import { getFeedStopId } from '@/features/catalog/domain/identifiers';
+import type { Route } from '@/features/catalog/domain/models';
 
 import type { EtaFeed, VisitPredictions } from '../domain/eta-feed';
 import { createRemark, sendEtaRequest } from './eta-rows';
@@ -53,6 +54,7 @@ const stopBusSchema = object({
     isScheduled: flagSchema.required(),
     isDelayed: flagSchema.nullable(),
     busRemark: textSchema,
+    lineRef: textSchema,
   }).required(),
 });
 
@@ -60,6 +62,7 @@ interface MtrBus {
   readonly feedStopId: string;
   readonly remainingSeconds: number;
   readonly isScheduled: boolean;
+  readonly variantRouteId: string | undefined;
   readonly remark: LocalizedText | null;
 }
 
@@ -69,7 +72,10 @@ interface MtrSchedule {
   readonly routeRemark: LocalizedText | null;
 }
 
-function mapBus({ busStopId, bus }: InferType<typeof stopBusSchema>): MtrBus {
+function mapBus(
+  { busStopId, bus }: InferType<typeof stopBusSchema>,
+  variants: readonly Route[]
+): MtrBus {
   const isFirstStop = bus.arrivalTimeInSecond >= NO_ARRIVAL_SECONDS;
   const hasLeft =
     bus.arrivalTimeInSecond === 0 && bus.departureTimeInSecond < 0;
@@ -80,6 +86,9 @@ function mapBus({ busStopId, bus }: InferType<typeof stopBusSchema>): MtrBus {
         ? bus.departureTimeInSecond
         : bus.arrivalTimeInSecond,
     isScheduled: bus.isScheduled === '1',
+    variantRouteId: variants.find(
+      ({ feedLineId }) => feedLineId !== undefined && feedLineId === bus.lineRef
+    )?.id,
     remark:
       createRemark(bus.busRemark) ??
       (bus.isDelayed === '1' ? DELAYED_REMARK : null),
@@ -100,9 +109,10 @@ function readStop(
   return {
     predictions: buses
       .filter((bus) => bus.feedStopId === feedStopId)
-      .map(({ remainingSeconds, isScheduled, remark }) => ({
+      .map(({ remainingSeconds, isScheduled, variantRouteId, remark }) => ({
         arrivalAtMs: receivedAtMs + remainingSeconds * SECOND_MS,
         isScheduled,
+        variantRouteId,
         remark,
       })),
     remark: stopRemark ?? routeRemark,
@@ -114,7 +124,7 @@ export function createMtrBusEtaFeed(
   baseUrl: string
 ): EtaFeed {
   return {
-    fetchEtas: async ({ request, language }) => {
+    fetchEtas: async ({ request, catalog, language }) => {
       const response = await sendEtaRequest(httpClient, {
         url: `${baseUrl}/getSchedule`,
         body: {
@@ -130,7 +140,10 @@ export function createMtrBusEtaFeed(
       const stopBuses = stops.value.flatMap(({ busStopId, bus: buses }) =>
         buses.map((bus: unknown) => ({ busStopId, bus }))
       );
-      const buses = await mapRows(stopBuses, stopBusSchema, mapBus);
+      const variants = catalog.getRoutesByNumber(request.visit.route.number);
+      const buses = await mapRows(stopBuses, stopBusSchema, (row) =>
+        mapBus(row, variants)
+      );
 
       return buses.map((validBuses) => {
         const schedule = {

@@ -38,6 +38,7 @@ export interface Prediction {
   readonly arrivalAtMs: number;
   readonly isScheduled: boolean;
   readonly isFinalBus?: boolean;
+  readonly variantRouteId?: string;
   readonly remark: LocalizedText | null;
 }
 

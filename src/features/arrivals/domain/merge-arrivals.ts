@@ -40,6 +40,7 @@ export function createVisitEtas(
     arrivalAt: new Date(prediction.arrivalAtMs).toISOString(),
     isScheduled: prediction.isScheduled,
     isFinalBus: prediction.isFinalBus,
+    variantRouteId: prediction.variantRouteId,
     remark: prediction.remark,
     fetchedAt,
   }));

@@ -8,6 +8,8 @@ export interface Eta extends StopVisit {
   readonly isScheduled: boolean;
   /** True if the feed says that no bus follows on this service day. */
   readonly isFinalBus?: boolean;
+  /** The route that the bus runs, if the feed names one of the catalog's. */
+  readonly variantRouteId?: string;
   readonly remark: LocalizedText | null;
   readonly fetchedAt: string;
 }

@@ -28,6 +28,7 @@ export const savedVisitsSchema: Schema<SavedVisit[]> = array(
         arrivalAt: timeSchema,
         isScheduled: boolean().required(),
         isFinalBus: boolean(),
+        variantRouteId: string(),
         remark: remarkSchema,
         fetchedAt: timeSchema,
       }).required()

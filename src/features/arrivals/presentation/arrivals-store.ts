@@ -21,6 +21,7 @@ import {
 import { isStale } from '../domain/countdown';
 import { createEtaCache } from '../domain/eta-cache';
 import type { EtaFeeds, EtaScope, RouteVisit } from '../domain/eta-feed';
+import { selectLegEtas } from '../domain/leg-etas';
 import { mergeArrivals } from '../domain/merge-arrivals';
 import type { Arrivals, ArrivalTarget } from '../domain/models';
 import {
@@ -149,10 +150,15 @@ export function createArrivalsStore({
   }
 
   function getArrivals(target: ArrivalTarget): Arrivals {
-    const sources = getSourceVisits(getCatalog(), target).map((visit) => ({
+    const catalog = getCatalog();
+    const sources = getSourceVisits(catalog, target).map((visit) => ({
       operatorId: visit.route.operatorId,
       status: getVisitStatus(visit),
-      visitEtas: cache.getEntry(getVisitKey(visit))?.visitEtas,
+      visitEtas: selectLegEtas(
+        catalog,
+        target,
+        cache.getEntry(getVisitKey(visit))?.visitEtas
+      ),
     }));
     return mergeArrivals(sources, getNowMs());
   }

@@ -19,7 +19,7 @@ import { completeSteps, mapInSteps, type Steps } from '../domain/steps';
 import { estimateStopHeadings } from '../domain/stop-headings';
 import { decodeTimetable, encodeTimetable } from './timetable-codec';
 
-export const PACKED_FEED_VERSION = 2;
+export const PACKED_FEED_VERSION = 3;
 
 export const MICRODEGREES_PER_DEGREE = 1e6;
 
@@ -47,6 +47,8 @@ export interface PackedRoutes {
   readonly directions: readonly Direction[];
   readonly serviceTypes: readonly string[];
   readonly feedRouteIds: readonly string[];
+  /** Empty for a route without one. */
+  readonly feedLineIds: readonly string[];
   readonly regions: readonly (MinibusRegion | null)[];
   readonly circularFlags: readonly boolean[];
   /** Indexes into `terminusNames`. */
@@ -133,6 +135,7 @@ function* packRoutes(
     directions: routes.map((route) => route.direction),
     serviceTypes: routes.map((route) => route.serviceType),
     feedRouteIds: routes.map((route) => route.feedRouteId),
+    feedLineIds: routes.map((route) => route.feedLineId ?? ''),
     regions: routes.map((route) => route.region),
     circularFlags: routes.map((route) => route.isCircular),
     originIndexes: routes.map((route) => getNameIndex(route.originName)),
@@ -209,6 +212,7 @@ export function unpackRoute(
     direction: routes.directions[index] ?? 'out',
     serviceType: routes.serviceTypes[index] ?? '1',
     feedRouteId: routes.feedRouteIds[index] ?? '',
+    feedLineId: routes.feedLineIds[index] || undefined,
     region: routes.regions[index] ?? null,
     isCircular: routes.circularFlags[index] ?? false,
     originName: terminusNames[routes.originIndexes[index] ?? -1] ?? EMPTY_NAME,

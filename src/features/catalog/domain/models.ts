@@ -35,6 +35,8 @@ export interface Route {
   readonly serviceType: string;
   /** How the ETA feed names the route: a minibus route id, else the number. */
   readonly feedRouteId: string;
+  /** How the MTR Bus ETA feed names this variant and direction. */
+  readonly feedLineId?: string;
   readonly region: MinibusRegion | null;
   /** Whether the route ends where it starts. */
   readonly isCircular: boolean;

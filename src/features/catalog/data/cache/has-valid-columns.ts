@@ -57,6 +57,7 @@ export function hasValidColumns(feed: PackedFeed): boolean {
       [routes.directions, matchAnyOf('out', 'in')],
       [routes.serviceTypes, isString],
       [routes.feedRouteIds, isString],
+      [routes.feedLineIds, isString],
       [routes.regions, matchAnyOf(null, 'HKI', 'KLN', 'NT')],
       [routes.circularFlags, isBoolean],
       [routes.originIndexes, Number.isInteger],

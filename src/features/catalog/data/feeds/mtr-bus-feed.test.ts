@@ -4,9 +4,9 @@ import {
 } from '../../../../../tests/support/feed-host';
 
 const ROUTES_CSV = [
-  '\ufeffREFERENCE_ID,ROUTE_ID,ROUTE_NAME_CHI,ROUTE_NAME_ENG,IS_CIRCULAR',
-  'K1,K1,富泰至大欖,"Fu Tai to Tai Lam, East ",0',
-  'K1-1,K1,富泰至兆康,Fu Tai to Siu Hong,1',
+  '\ufeffREFERENCE_ID,ROUTE_ID,ROUTE_NAME_CHI,ROUTE_NAME_ENG,IS_CIRCULAR,LINE_UP,LINE_DOWN',
+  'K1,K1,富泰至大欖,"Fu Tai to Tai Lam, East ",0,K1_TL,K1_FT',
+  'K1-1,K1,富泰至兆康,Fu Tai to Siu Hong,1,K1_FT_SHS,',
 ].join('\r\n');
 
 const STOPS_CSV = [
@@ -59,6 +59,15 @@ it('maps a reference id with a suffix to a special service of its number', async
     serviceType: '2',
     isCircular: true,
   });
+});
+
+it.each([
+  ['mtrbus-K1-out', 'K1_TL'],
+  ['mtrbus-K1-in', 'K1_FT'],
+  ['mtrbus-K1-1-out', 'K1_FT_SHS'],
+])('gives %s the line id of its direction', async (routeId, feedLineId) => {
+  const snapshot = await createHost().fetchSnapshot('mtrbus');
+  expect(findRoute(snapshot, routeId)).toMatchObject({ feedLineId });
 });
 
 it('fails on a file that ends within a row', async () => {

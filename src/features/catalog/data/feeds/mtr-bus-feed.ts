@@ -4,7 +4,7 @@ import { type InferType, object, string } from 'yup';
 
 import { groupByKey } from '../../domain/collections';
 import { createStopId } from '../../domain/identifiers';
-import type { Route, Stop } from '../../domain/models';
+import type { Direction, Route, Stop } from '../../domain/models';
 import type {
   CatalogFeed,
   FeedConnection,
@@ -43,6 +43,8 @@ const routeRowSchema = variantSchema.shape({
   ROUTE_NAME_CHI: string().required(),
   ROUTE_NAME_ENG: string().required(),
   IS_CIRCULAR: textSchema,
+  LINE_UP: textSchema,
+  LINE_DOWN: textSchema,
 });
 
 const routeStopRowSchema = variantSchema.shape({
@@ -63,6 +65,7 @@ interface Variant extends TerminusNames {
   readonly referenceId: string;
   readonly number: string;
   readonly isCircular: boolean;
+  readonly lineIds: Readonly<Record<Direction, string | undefined>>;
 }
 
 interface RouteStop extends SequencedStop {
@@ -86,6 +89,7 @@ function mapRouteRow(row: InferType<typeof routeRowSchema>): Variant {
     referenceId: getReferenceId(row),
     number: row.ROUTE_ID,
     isCircular: row.IS_CIRCULAR === '1',
+    lineIds: { out: row.LINE_UP || undefined, in: row.LINE_DOWN || undefined },
     originName: createLocalizedName(originEn, originZh),
     destName: createLocalizedName(destEn, destZh),
   };
@@ -130,6 +134,7 @@ function createRoutes(
         serviceType:
           referenceId === number ? REGULAR_SERVICE_TYPE : SPECIAL_SERVICE_TYPE,
         feedRouteId: number,
+        feedLineId: variant.lineIds[direction],
         region: null,
         isCircular: variant.isCircular || isCircularRoute(variant, stopIds),
         ...orientNames(variant, direction),
