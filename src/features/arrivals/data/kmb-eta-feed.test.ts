@@ -2,6 +2,7 @@ import {
   arrivalsCatalog,
   getTarget,
 } from '../../../../tests/support/arrivals-network';
+import { createTestCatalog } from '../../../../tests/support/create-test-catalog';
 import {
   createKmbRow,
   toFeedTime,
@@ -56,6 +57,27 @@ it('includes a bus that only a variant lists at the stop', async () => {
     createKmbRow({ service_type: 2, seq: 2, eta: OTHER_TIME }),
   ];
   expect((await readRows(rows)).times).toEqual(['11:05:00', '11:20:00']);
+});
+
+it('omits a bus whose variant ends at the stop', async () => {
+  const catalog = createTestCatalog({
+    stops: [],
+    routes: [
+      { id: 'kmb-1A-out-1', stopIds: ['kmb-A', 'kmb-B', 'kmb-C', 'kmb-D'] },
+      { id: 'kmb-1A-out-4', stopIds: ['kmb-B', 'kmb-C'] },
+    ],
+  });
+  const data = [
+    createKmbRow(),
+    createKmbRow({ service_type: 4, seq: 2, eta: OTHER_TIME }),
+  ];
+  const { times } = await readEtaReply({
+    catalog,
+    target: getTarget('kmb-1A-out-1', 2),
+    scope: 'stop',
+    reply: { data },
+  });
+  expect(times).toEqual(['11:05:00']);
 });
 
 it("omits a circular variant's later visit of the stop", async () => {

@@ -6,8 +6,9 @@ import {
   BOUNDS,
   DIRECTION_BY_BOUND,
 } from '@/features/catalog/data/feeds/route-assembly';
+import type { Catalog } from '@/features/catalog/domain/catalog';
 import { getFeedStopId } from '@/features/catalog/domain/identifiers';
-import type { Direction } from '@/features/catalog/domain/models';
+import type { Direction, Route } from '@/features/catalog/domain/models';
 
 import type {
   EtaFeed,
@@ -96,6 +97,24 @@ function selectStopRows(rows: readonly KmbRow[], visit: RouteVisit): KmbRow[] {
   );
 }
 
+/** Returns whether `row` is the end of a trip of another service type. */
+function endsOtherVariant(
+  catalog: Catalog,
+  row: KmbRow,
+  route: Route
+): boolean {
+  return catalog
+    .getRoutesByNumber(route.number)
+    .some(
+      (variant) =>
+        variant.id !== route.id &&
+        variant.operatorId === route.operatorId &&
+        variant.direction === row.direction &&
+        variant.serviceType === row.serviceType &&
+        variant.stopIds.length === row.stopSeq
+    );
+}
+
 function readVisit(
   rows: readonly KmbRow[],
   visit: RouteVisit,
@@ -112,6 +131,7 @@ function readVisit(
 
   return collectPredictions(
     selectRows(directionRows, visit)
+      .filter((row) => !endsOtherVariant(catalog, row, route))
       // A variant's "Sundays only" says nothing about this service.
       .filter(
         (row) =>
