@@ -18,6 +18,7 @@ export interface StopRoute {
   readonly routeGroup: RouteGroup;
   /** The variant that calls at the stop; the regular one where it does. */
   readonly route: Route;
+  /** Of two visits the earlier, whose buses also reach the later one's stops. */
   readonly visit: StopVisit;
   readonly serviceState: ServiceState;
 }
@@ -71,7 +72,9 @@ export function listStopRoutes(
   for (const [routeGroup, visits] of findBoardingVisits(catalog, stopGroup)) {
     const routeIds = visits.map(({ routeId }) => routeId);
     const route = routeGroup.routes.find(({ id }) => routeIds.includes(id));
-    const visit = visits.find(({ routeId }) => routeId === route?.id);
+    const [visit] = visits
+      .filter(({ routeId }) => routeId === route?.id)
+      .sort((first, second) => first.stopIndex - second.stopIndex);
     if (!route || !visit) continue;
     const serviceState = toServiceState(
       isInService(catalog, routeIds, nowMs, visit.stopIndex)

@@ -104,3 +104,23 @@ it.each([
     ).toMatchObject([{ stopRoutes: [{ serviceState }] }]);
   }
 );
+
+it('lists the earlier of two visits to the poles of one physical stop', () => {
+  const catalog = createTestCatalog({
+    stops: [
+      ...STOPS,
+      { id: 'kmb-A2', northMeters: 60 },
+      { id: 'kmb-S', northMeters: -900 },
+    ],
+    routes: [
+      {
+        id: 'kmb-1-out-1',
+        stopIds: ['kmb-S', 'kmb-A2', 'kmb-D', 'kmb-S', 'kmb-A', 'kmb-Z'],
+      },
+    ],
+  });
+
+  expect(
+    findNearby(catalog, TEST_ORIGIN, WEDNESDAY_NOON_MS).stops
+  ).toMatchObject([{ stopRoutes: [{ visit: { stopIndex: 1 } }] }]);
+});
