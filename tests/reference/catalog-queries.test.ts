@@ -123,7 +123,7 @@ describe('route groups', () => {
 });
 
 describe('timetables', () => {
-  it('know nothing of a race-day route', () => {
+  it('give a race-day route the status unknown', () => {
     expect(catalog.getRoute('kmb-848-out-1')).toBeDefined();
     expect(
       getServiceStatus(

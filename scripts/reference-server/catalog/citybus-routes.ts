@@ -60,7 +60,7 @@ function createRouteRows(records: readonly ReferenceRoute[]): object[] {
   ];
 }
 
-export function createCitybusRoutes({
+export function createCitybusCatalogRoutes({
   stops,
   routes,
 }: ReferenceNetwork): ServerRoute[] {

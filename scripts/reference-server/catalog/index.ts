@@ -2,10 +2,10 @@ import type { FeedId } from '@/features/catalog/domain/models';
 
 import type { ReferenceNetwork } from '../reference-network';
 import type { ServerRoute } from '../server-route';
-import { createCitybusRoutes } from './citybus-routes';
-import { createKmbRoutes } from './kmb-routes';
-import { createMinibusRoutes } from './minibus-routes';
-import { createMtrBusRoutes } from './mtr-bus-routes';
+import { createCitybusCatalogRoutes } from './citybus-routes';
+import { createKmbCatalogRoutes } from './kmb-routes';
+import { createMinibusCatalogRoutes } from './minibus-routes';
+import { createMtrBusCatalogRoutes } from './mtr-bus-routes';
 
 /** Serves `network` through the four operators' catalog endpoints. */
 export function createCatalogRoutes(network: ReferenceNetwork): ServerRoute[] {
@@ -15,9 +15,9 @@ export function createCatalogRoutes(network: ReferenceNetwork): ServerRoute[] {
     routes: network.routes.filter((route) => route.feed === feedId),
   });
   return [
-    ...createKmbRoutes(selectFeed('kmb')),
-    ...createCitybusRoutes(selectFeed('ctb')),
-    ...createMtrBusRoutes(selectFeed('mtrbus')),
-    ...createMinibusRoutes(selectFeed('gmb')),
+    ...createKmbCatalogRoutes(selectFeed('kmb')),
+    ...createCitybusCatalogRoutes(selectFeed('ctb')),
+    ...createMtrBusCatalogRoutes(selectFeed('mtrbus')),
+    ...createMinibusCatalogRoutes(selectFeed('gmb')),
   ];
 }

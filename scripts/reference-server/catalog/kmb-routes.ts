@@ -10,7 +10,7 @@ function createVariantFields(route: ReferenceRoute): Record<string, string> {
   };
 }
 
-export function createKmbRoutes({
+export function createKmbCatalogRoutes({
   stops,
   routes,
 }: ReferenceNetwork): ServerRoute[] {

@@ -85,7 +85,7 @@ function createEndpoint(
   };
 }
 
-export function createMinibusRoutes({
+export function createMinibusCatalogRoutes({
   stops,
   routes,
   calendar,

@@ -37,7 +37,7 @@ function createRouteRows(records: readonly ReferenceRoute[]): object[] {
   ];
 }
 
-export function createMtrBusRoutes({
+export function createMtrBusCatalogRoutes({
   stops,
   routes,
 }: ReferenceNetwork): ServerRoute[] {

@@ -4,7 +4,7 @@ import type {
   VisitPredictions,
 } from '@/features/arrivals/domain/eta-feed';
 import {
-  listRouteVisits,
+  listVisitsByRouteNumber,
   resolveVisits,
 } from '@/features/arrivals/domain/request-plan';
 import type { Catalog } from '@/features/catalog/domain/catalog';
@@ -46,7 +46,7 @@ export function createEtaSource(
       return predictVisits(resolveVisits(catalog, visits), nowMs);
     },
     predictRoute: (routeNumber, nowMs) =>
-      predictVisits(listRouteVisits(catalog, routeNumber), nowMs),
+      predictVisits(listVisitsByRouteNumber(catalog, routeNumber), nowMs),
   };
 }
 

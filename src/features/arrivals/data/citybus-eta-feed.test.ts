@@ -98,11 +98,11 @@ it.each([
 ])(
   "falls back to the route's endpoint after %s from the batch service",
   async (_, batchReply) => {
-    const reply = ({ url }: HttpRequest) =>
+    const selectReply = ({ url }: HttpRequest) =>
       url.startsWith('batch') ? batchReply : ok({ data: [createCitybusRow()] });
-    expect((await readEtaReply({ ...STOP_QUERY, reply })).times).toEqual([
-      '11:05:00',
-    ]);
+    expect(
+      (await readEtaReply({ ...STOP_QUERY, reply: selectReply })).times
+    ).toEqual(['11:05:00']);
   }
 );
 

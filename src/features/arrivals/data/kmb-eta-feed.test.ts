@@ -38,7 +38,7 @@ it('omits other routes and the other direction', async () => {
   expect(times).toEqual(['11:05:00']);
 });
 
-it('places the rows of a whole route by seq', async () => {
+it('maps the rows of a whole route to stop indexes by seq', async () => {
   const rows = [createKmbRow({ seq: 2, eta: OTHER_TIME }), createKmbRow()];
   expect((await readRows(rows, 'route')).times).toEqual(['11:05:00']);
 });

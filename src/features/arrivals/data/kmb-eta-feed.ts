@@ -72,7 +72,7 @@ function getPath({ kind, visit: { stopId, route } }: EtaRequest): string {
   }[kind];
 }
 
-/** A row has no stop id, so only `seq` places it in a whole route's reply. */
+/** A row of a route's reply has no stop id; its `seq` gives the stop index. */
 function selectRouteRows(
   rows: readonly KmbRow[],
   { route, stopIndex }: RouteVisit

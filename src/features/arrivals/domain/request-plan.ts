@@ -4,6 +4,7 @@ import {
   getFeedStopId,
 } from '@/features/catalog/domain/identifiers';
 import type { FeedId, StopVisit } from '@/features/catalog/domain/models';
+import { listRouteVisits } from '@/features/catalog/domain/route-visits';
 
 import type { EtaQuery, EtaRequest, EtaScope, RouteVisit } from './eta-feed';
 import type { ArrivalTarget } from './models';
@@ -37,18 +38,15 @@ export function resolveVisits(
 }
 
 /** Returns every visit of every route that has `routeNumber`. */
-export function listRouteVisits(
+export function listVisitsByRouteNumber(
   catalog: Catalog,
   routeNumber: string
 ): RouteVisit[] {
-  return catalog.getRoutesByNumber(routeNumber).flatMap((route) =>
-    route.stopIds.map((stopId, stopIndex) => ({
-      routeId: route.id,
-      stopId,
-      stopIndex,
-      route,
-    }))
-  );
+  return catalog
+    .getRoutesByNumber(routeNumber)
+    .flatMap((route) =>
+      listRouteVisits(route).map((visit) => ({ ...visit, route }))
+    );
 }
 
 /**
@@ -120,7 +118,7 @@ export function listAnsweredVisits({
   const requiredKeys = new Set(requiredVisits.map(getVisitKey));
   const candidates =
     kind === 'route'
-      ? listRouteVisits(catalog, visit.route.number)
+      ? listVisitsByRouteNumber(catalog, visit.route.number)
       : resolveVisits(catalog, catalog.getVisits(visit.stopId));
   const otherVisits = candidates.filter(
     (candidate) =>

@@ -20,7 +20,7 @@ export interface EtaPersistence {
   /** Writes the ETAs of `visitKeys` within 10 s, with any other changes. */
   readonly scheduleWrite: (visitKeys: Iterable<string>) => void;
   /** Makes a scheduled write now. */
-  readonly flush: () => void;
+  readonly flushWrite: () => void;
   readonly remove: () => Promise<Result<void, StorageError>>;
 }
 
@@ -42,7 +42,7 @@ export function createEtaPersistence(
     writeTimer = undefined;
   }
 
-  function flush(): void {
+  function flushWrite(): void {
     if (writeTimer === undefined) return;
     cancelWrite();
     // A failure is not reported: nothing that the rider entered is lost.
@@ -55,7 +55,7 @@ export function createEtaPersistence(
   }
 
   return {
-    flush,
+    flushWrite,
 
     restore: async () => {
       const visits = (await storedVisits.read()).unwrapOr(undefined) ?? [];
@@ -71,7 +71,7 @@ export function createEtaPersistence(
         MAX_SAVED_VISIT_COUNT
       );
       if (savedKeys.length > 0)
-        writeTimer ??= setTimeout(flush, WRITE_DELAY_MS);
+        writeTimer ??= setTimeout(flushWrite, WRITE_DELAY_MS);
     },
 
     remove: () => {

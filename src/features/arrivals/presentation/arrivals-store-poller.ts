@@ -19,7 +19,7 @@ export interface Poller {
   ) => () => void;
   readonly listRequests: () => readonly EtaRequest[];
   /** Sends what is due and schedules the next call. */
-  readonly poll: () => void;
+  readonly pollDueRequests: () => void;
   /** Returns the stop function. */
   readonly start: () => () => void;
 }
@@ -80,10 +80,11 @@ export function createPoller({
 
   function schedulePoll(delayMs: number): void {
     clearTimeout(pollTimer);
-    if (Number.isFinite(delayMs)) pollTimer = setTimeout(poll, delayMs);
+    if (Number.isFinite(delayMs))
+      pollTimer = setTimeout(pollDueRequests, delayMs);
   }
 
-  function poll(): void {
+  function pollDueRequests(): void {
     const requests = isPolling() ? listRequests() : [];
     const dueKeys = new Set(
       requests
@@ -103,7 +104,7 @@ export function createPoller({
 
   return {
     listRequests,
-    poll,
+    pollDueRequests,
 
     watchTargets: (targets, scope) => {
       const watch = { targets, scope };
@@ -121,7 +122,7 @@ export function createPoller({
 
     start: () => {
       isStarted = true;
-      poll();
+      pollDueRequests();
       return () => {
         isStarted = false;
         clearTimeout(pollTimer);

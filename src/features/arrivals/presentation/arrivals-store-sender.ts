@@ -22,7 +22,7 @@ import type {
 import { createVisitEtas } from '../domain/merge-arrivals';
 import { getVisitKey, listAnsweredVisits } from '../domain/request-plan';
 
-/** A slower reply was held while the app slept, so its times are unreliable. */
+/** A slower reply arrived while the app was suspended; its times are stale. */
 const MAX_ROUND_TRIP_MS = MINUTE_MS;
 
 /** Sends ETA requests and records each outcome in the cache. */

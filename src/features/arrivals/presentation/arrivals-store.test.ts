@@ -94,7 +94,7 @@ describe('a row', () => {
     expect(arrivals.status).toBe('unavailable');
   });
 
-  it('ignores a failure that was held while the app slept', async () => {
+  it('ignores a failure that arrived while the app was suspended', async () => {
     const { etaFeeds, fetchArrivals } = await startStore();
     etaFeeds.setMode('slow');
     const pendingArrivals = fetchArrivals(TARGET);

@@ -113,7 +113,7 @@ export function createArrivalsStore({
 
   function publishChange(): void {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
-    poller.poll();
+    poller.pollDueRequests();
   }
 
   function handleRequestSettled(): void {
@@ -131,7 +131,7 @@ export function createArrivalsStore({
   }
 
   function handleDeviceChange({ isForeground, isOnline }: DeviceState): void {
-    if (!isForeground) persistence.flush();
+    if (!isForeground) persistence.flushWrite();
     // The rate limit keeps a flapping network from retrying on each change.
     if (isForeground && isOnline) resetBackoff(acquireImmediateRetry());
     publishChange();
@@ -201,7 +201,7 @@ export function createArrivalsStore({
           if (catalog !== previous.catalog) publishChange();
         }),
         poller.start(),
-        persistence.flush,
+        persistence.flushWrite,
       ];
       return () => stopFunctions.forEach((stop) => stop());
     },

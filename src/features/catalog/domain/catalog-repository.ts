@@ -26,7 +26,7 @@ export interface RefreshOptions {
 export interface CatalogRepository {
   /** Returns the same object until the data changes. */
   readonly getCatalog: () => Catalog;
-  /** Reads the cache. Unreadable data gives way to the bundled data. */
+  /** Reads the cache. An unreadable feed falls back to the bundled data. */
   readonly load: () => Promise<void>;
   /** Returns the feeds that can be refreshed and lack today's stored data. */
   readonly getDueFeedIds: (nowMs: number) => readonly FeedId[];

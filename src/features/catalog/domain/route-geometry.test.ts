@@ -69,7 +69,7 @@ describe('createRoutePath', () => {
     expect(getStopOffsets([[0, 0], [1000, 400], [2000, 0]], SHAPES.straight)).toEqual([0, 1000, 2000]);
   });
 
-  it('runs from stop to stop when the route has outgrown its shape', () => {
+  it('runs from stop to stop when a stop is too far from the shape', () => {
     const path = createPath([[0, 0], [2000, 0], [3000, 0]], SHAPES.straight);
 
     expect(path.isApproximate).toBe(true);

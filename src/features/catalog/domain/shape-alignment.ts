@@ -41,10 +41,10 @@ interface Segment {
 }
 
 /** The cheapest way to put one stop on one segment, after the earlier stops. */
-interface Placement extends ShapePosition {
+interface Projection extends ShapePosition {
   readonly segment: Segment;
   readonly totalCost: number;
-  readonly previous: Placement | undefined;
+  readonly previous: Projection | undefined;
 }
 
 function createSegments(coords: readonly LngLat[]): Segment[] {
@@ -68,11 +68,11 @@ function createSegments(coords: readonly LngLat[]): Segment[] {
 }
 
 /** Puts `stop` at its nearest point of `segment` that is not before `previous`. */
-function placeStop(
+function projectStop(
   stop: StopPoint,
   segment: Segment,
-  previous: Placement | undefined
-): Placement {
+  previous: Projection | undefined
+): Projection {
   const east = stop.x - segment.x;
   const north = stop.y - segment.y;
   const along = east * segment.directionX + north * segment.directionY;
@@ -95,9 +95,9 @@ function placeStop(
 }
 
 function selectCheaper(
-  first: Placement | undefined,
-  second: Placement
-): Placement {
+  first: Projection | undefined,
+  second: Projection
+): Projection {
   return first && first.totalCost <= second.totalCost ? first : second;
 }
 
@@ -114,29 +114,32 @@ function findNearbySegments(
   });
 }
 
-/** Returns the cheapest placement of `stop` on each segment that it can follow. */
-function extendPlacements(
+/** Returns the cheapest projection of `stop` on each segment that it can follow. */
+function extendProjections(
   stop: StopPoint,
   segments: readonly Segment[],
-  previousPlacements: readonly Placement[]
-): Placement[] {
-  const placements: Placement[] = [];
-  let cheapestEarlier: Placement | undefined;
+  previousProjections: readonly Projection[]
+): Projection[] {
+  const projections: Projection[] = [];
+  let cheapestEarlier: Projection | undefined;
   let index = 0;
   for (const segment of segments) {
-    let previous = previousPlacements[index];
+    let previous = previousProjections[index];
     while (previous && previous.segment.offsetMeters < segment.offsetMeters) {
       cheapestEarlier = selectCheaper(cheapestEarlier, previous);
-      previous = previousPlacements[++index];
+      previous = previousProjections[++index];
     }
-    let placement =
-      cheapestEarlier && placeStop(stop, segment, cheapestEarlier);
+    let projection =
+      cheapestEarlier && projectStop(stop, segment, cheapestEarlier);
     if (previous?.segment === segment) {
-      placement = selectCheaper(placement, placeStop(stop, segment, previous));
+      projection = selectCheaper(
+        projection,
+        projectStop(stop, segment, previous)
+      );
     }
-    if (placement) placements.push(placement);
+    if (projection) projections.push(projection);
   }
-  return placements;
+  return projections;
 }
 
 /**
@@ -152,7 +155,7 @@ export function alignStopsToShape(
   shapeCoords: readonly LngLat[]
 ): ShapePosition[] | undefined {
   const allSegments = createSegments(shapeCoords);
-  let placements: Placement[] | undefined;
+  let projections: Projection[] | undefined;
   for (const [index, { lat, lng }] of stops.entries()) {
     const isTerminus = index === 0 || index === stops.length - 1;
     const stop: StopPoint = {
@@ -161,20 +164,20 @@ export function alignStopsToShape(
       maxSideCost: isTerminus ? 0 : RIGHT_SIDE_COST_METERS,
     };
     const segments = findNearbySegments(stop, allSegments);
-    placements = (
-      placements
-        ? extendPlacements(stop, segments, placements)
-        : segments.map((segment) => placeStop(stop, segment, undefined))
+    projections = (
+      projections
+        ? extendProjections(stop, segments, projections)
+        : segments.map((segment) => projectStop(stop, segment, undefined))
     ).filter(
       ({ distanceMeters }) => distanceMeters <= MAX_STOP_TO_SHAPE_METERS
     );
   }
-  if (!placements?.length) return undefined;
+  if (!projections?.length) return undefined;
 
   const positions: ShapePosition[] = [];
-  let placement: Placement | undefined = placements.reduce(selectCheaper);
-  for (; placement; placement = placement.previous) {
-    const { offsetMeters, distanceMeters } = placement;
+  let projection: Projection | undefined = projections.reduce(selectCheaper);
+  for (; projection; projection = projection.previous) {
+    const { offsetMeters, distanceMeters } = projection;
     positions.unshift({ offsetMeters, distanceMeters });
   }
   return positions;

@@ -17,8 +17,11 @@ interface StopGroupSource extends Pick<Catalog, 'findStops'> {
   readonly getHeading: (stopId: string) => number | null;
 }
 
-/** A total order that a refresh does not change. Bus stops name best. */
-function precedes(first: Stop, second: Stop): boolean {
+/**
+ * A total order that a refresh does not change. A group takes the name of its
+ * first stop, so the bus feeds, whose names are clearest, come first.
+ */
+function isOrderedBefore(first: Stop, second: Stop): boolean {
   if (first.operatorId === second.operatorId) return first.id < second.id;
   return (
     FEED_IDS.indexOf(getFeedId(first.operatorId)) <
@@ -58,7 +61,7 @@ export function createStopGrouper({
     (stop) =>
       findKerbNeighbors(stop).find(
         (neighbor) =>
-          precedes(neighbor, stop) && findLeader(neighbor) === neighbor
+          isOrderedBefore(neighbor, stop) && findLeader(neighbor) === neighbor
       ) ?? stop
   );
 

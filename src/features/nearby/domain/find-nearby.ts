@@ -27,8 +27,8 @@ export interface NearbyResult {
 }
 
 /**
- * Keeps each route direction at its nearest stop only. A stop that just a
- * special departure serves gives way to one where the route runs now.
+ * Keeps each route direction at its nearest stop only. A stop where the route
+ * runs now has priority over a nearer one where it does not.
  */
 function removeRepeatedRoutes(stops: readonly NearbyStop[]): NearbyStop[] {
   const chosenByGroup = new Map<RouteGroup, StopRoute>();

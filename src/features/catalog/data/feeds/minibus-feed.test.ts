@@ -55,7 +55,7 @@ describe('a full crawl', () => {
     );
   });
 
-  it('names a stop from its route and places it from its record', async () => {
+  it('takes the name of a stop from its route and the position from its record', async () => {
     const { network } = await createFeedHost().fetchSnapshot('gmb');
     expect(network.stops.find(({ id }) => id === 'gmb-11')).toMatchObject({
       name: { en: 'Stop 11' },
