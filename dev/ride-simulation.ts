@@ -1,6 +1,6 @@
 import type { Coordinates } from '@/core/geo/coordinates';
 import { SECOND_MS } from '@/core/time/durations';
-import { getPositionAtOffset } from '@/features/catalog/domain/route-geometry';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
 import type { CatalogStore } from '@/features/catalog/presentation/catalog-store';
 import { getLegPath, type LegPath } from '@/features/ride/domain/leg-path';
 import type { LocationFix } from '@/features/ride/domain/models';

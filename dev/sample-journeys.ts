@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/core/geo/coordinates';
 import type { Catalog } from '@/features/catalog/domain/catalog';
+import { REGULAR_SERVICE_TYPE } from '@/features/catalog/domain/models';
 import type { JourneyInput } from '@/features/journeys/domain/journey-list';
 import {
   findLegMatches,
@@ -44,7 +45,10 @@ function findKmbLeg(
 ): JourneyLeg | undefined {
   const routes = catalog
     .getRoutesByNumber(routeNumber)
-    .filter((route) => route.operatorId === 'kmb' && route.serviceType === '1');
+    .filter(
+      (route) =>
+        route.operatorId === 'kmb' && route.serviceType === REGULAR_SERVICE_TYPE
+    );
   return selectNearestLeg(
     findLegMatches(catalog, {
       routes,

@@ -5,11 +5,12 @@ import {
   toLngLat,
 } from '@/core/geo/coordinates';
 import { createStopId, getFeedId } from '@/features/catalog/domain/identifiers';
-import type {
-  Direction,
-  OperatorId,
-  Route,
-  Stop,
+import {
+  type Direction,
+  type OperatorId,
+  REGULAR_SERVICE_TYPE,
+  type Route,
+  type Stop,
 } from '@/features/catalog/domain/models';
 
 import type { SampleLine, Waypoint } from './lines';
@@ -91,7 +92,7 @@ function createTrip(
     operatorId,
     number: line.number,
     direction,
-    serviceType: '1',
+    serviceType: REGULAR_SERVICE_TYPE,
     feedRouteId: line.minibus?.routeId ?? line.number,
     region: line.minibus?.region ?? null,
     isCircular: firstStop.id === lastStop.id,

@@ -4,10 +4,8 @@ import {
   METERS_PER_DEGREE_LNG,
 } from '@/core/geo/coordinates';
 import { SECOND_MS } from '@/core/time/durations';
-import {
-  getPositionAtOffset,
-  type RoutePath,
-} from '@/features/catalog/domain/route-geometry';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
+import type { RoutePath } from '@/features/catalog/domain/route-geometry';
 import type { JourneyLeg } from '@/features/journeys/domain/models';
 import type { LocationFix } from '@/features/ride/domain/models';
 

@@ -1,9 +1,7 @@
 import { getDistanceMeters } from '@/core/geo/coordinates';
 import type { Catalog } from '@/features/catalog/domain/catalog';
-import {
-  getPositionAtOffset,
-  type RoutePath,
-} from '@/features/catalog/domain/route-geometry';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
+import type { RoutePath } from '@/features/catalog/domain/route-geometry';
 import type { JourneyLeg } from '@/features/journeys/domain/models';
 
 /** Measures a leg from the simulated bus's offset, without the engine. */

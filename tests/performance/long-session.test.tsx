@@ -3,10 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time/durations';
 import { POLL_INTERVAL_MS } from '@/features/arrivals/domain/backoff';
-import {
-  getPositionAtOffset,
-  getRoutePath,
-} from '@/features/catalog/domain/route-geometry';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
+import { getRoutePath } from '@/features/catalog/domain/route-geometry';
 import { listRouteVisits } from '@/features/catalog/domain/route-visits';
 
 import { advanceTime, renderApp } from '../support/render-app';

@@ -1,9 +1,9 @@
 import { decode } from '@googlemaps/polyline-codec';
 
 import { getDistanceMeters, type LngLat } from '@/core/geo/coordinates';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
 import {
   createRoutePath,
-  getPositionAtOffset,
   getRoutePath,
 } from '@/features/catalog/domain/route-geometry';
 

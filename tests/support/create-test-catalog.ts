@@ -18,6 +18,7 @@ import {
   type FeedId,
   type FeedNetwork,
   type HeadwayBand,
+  REGULAR_SERVICE_TYPE,
   type Route,
   type Stop,
 } from '@/features/catalog/domain/models';
@@ -103,7 +104,7 @@ function createRoute(
     operatorId: feedId as FeedId,
     number,
     direction: otherParts.includes(isMinibus ? '2' : 'in') ? 'in' : 'out',
-    serviceType: (feedId === 'kmb' && otherParts[1]) || '1',
+    serviceType: (feedId === 'kmb' && otherParts[1]) || REGULAR_SERVICE_TYPE,
     feedRouteId: number,
     region: isMinibus ? 'KLN' : null,
     isCircular: route.stopIds[0] === route.stopIds.at(-1),

@@ -1,6 +1,9 @@
 import { groupByKey } from '@/features/catalog/domain/collections';
 import { getFeedId } from '@/features/catalog/domain/identifiers';
-import type { HeadwayBand } from '@/features/catalog/domain/models';
+import {
+  type HeadwayBand,
+  REGULAR_SERVICE_TYPE,
+} from '@/features/catalog/domain/models';
 import { mergeTimetable } from '@/features/catalog/domain/schedule';
 
 import type { GtfsPattern } from './gtfs';
@@ -72,7 +75,8 @@ export function assignTimetables(
     const bands = matches
       .filter(
         (match, index) =>
-          isPreferred(match) || (index === 0 && match.route.serviceType === '1')
+          isPreferred(match) ||
+          (index === 0 && match.route.serviceType === REGULAR_SERVICE_TYPE)
       )
       .flatMap(({ pattern }) => pattern.bands);
     if (bands.length > 0) timetables.set(routeId, mergeTimetable(bands));

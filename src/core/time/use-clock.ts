@@ -1,9 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
-
 import { useCore } from '../core-context';
-
-const subscribeToNothing = () => (): void => undefined;
+import { useFocusedStore } from '../react/use-focused-store';
 
 /**
  * Selects a value from the one-second clock. The component re-renders only when
@@ -13,9 +9,5 @@ export function useClock<T extends string | number | boolean | null>(
   selectValue: (nowMs: number) => T
 ): T {
   const { clockStore } = useCore();
-  const isFocused = useIsFocused();
-  return useSyncExternalStore(
-    isFocused ? clockStore.subscribe : subscribeToNothing,
-    () => selectValue(clockStore.getState().nowMs)
-  );
+  return useFocusedStore(clockStore, ({ nowMs }) => selectValue(nowMs));
 }

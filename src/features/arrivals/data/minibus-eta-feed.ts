@@ -8,6 +8,7 @@ import {
   textSchema,
 } from '@/features/catalog/data/feeds/feed-schemas';
 import { mapRows } from '@/features/catalog/data/feeds/map-rows';
+import { getMinibusDirection } from '@/features/catalog/data/feeds/route-assembly';
 import { getFeedStopId } from '@/features/catalog/domain/identifiers';
 import type { Direction } from '@/features/catalog/domain/models';
 
@@ -79,7 +80,7 @@ function mapCall(
   );
   return {
     feedRouteId,
-    direction: status.route_seq === 1 ? 'out' : 'in',
+    direction: getMinibusDirection(status.route_seq),
     stopSeq: status.stop_seq,
     disabledRemark: status.enabled ? null : (description ?? DISABLED_REMARK),
     unvalidatedEtas: status.eta ?? [],

@@ -1,11 +1,11 @@
 import type { HttpError } from '@/core/http/http-client';
 import { SECOND_MS } from '@/core/time/durations';
+import { getRetryDelayMs } from '@/core/time/retry-delay';
 import type { FeedId } from '@/features/catalog/domain/models';
 
 export const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
-const RETRY_DELAYS_MS = [30 * SECOND_MS, 60 * SECOND_MS] as const;
-const MAX_RETRY_DELAY_MS = 120 * SECOND_MS;
+const RETRY_DELAYS_MS = [30 * SECOND_MS, 60 * SECOND_MS, 120 * SECOND_MS];
 
 /**
  * The latest request for a visit or a feed. Intervals use the phone's
@@ -39,7 +39,7 @@ export function getAttemptDelayMs(
   const intervalMs =
     attempt.failureCount === 0
       ? POLL_INTERVAL_MS
-      : (RETRY_DELAYS_MS[attempt.failureCount - 1] ?? MAX_RETRY_DELAY_MS);
+      : getRetryDelayMs(RETRY_DELAYS_MS, attempt.failureCount);
   return getRemainingDelayMs(attempt.deviceTimeMs, intervalMs, deviceNowMs);
 }
 

@@ -1,5 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
+
+import { useFocusedStore } from '@/core/react/use-focused-store';
 
 import type { EtaScope } from '../domain/eta-feed';
 import type { Arrivals, ArrivalTarget } from '../domain/models';
@@ -19,8 +21,6 @@ const PENDING_ARRIVALS: Arrivals = {
   remark: null,
   fetchedAt: null,
 };
-
-const subscribeToNothing = () => (): void => undefined;
 
 /**
  * Returns the arrivals of each target, and polls them while they are visible on
@@ -46,9 +46,8 @@ export function useArrivalsList(
     return arrivalsStore.getState().watchTargets(watchedTargets, scope);
   }, [arrivalsStore, targetsJson, scope, isVisible, isFocused]);
 
-  return useSyncExternalStore(
-    isFocused ? arrivalsStore.subscribe : subscribeToNothing,
-    () => selectArrivals(arrivalsStore.getState(), targets)
+  return useFocusedStore(arrivalsStore, (state) =>
+    selectArrivals(state, targets)
   );
 }
 

@@ -5,14 +5,15 @@ import {
   createIndexMap,
   mapValues,
 } from '../domain/collections';
-import type {
-  Direction,
-  FeedId,
-  FeedNetwork,
-  MinibusRegion,
-  OperatorId,
-  Route,
-  Stop,
+import {
+  type Direction,
+  type FeedId,
+  type FeedNetwork,
+  type MinibusRegion,
+  type OperatorId,
+  REGULAR_SERVICE_TYPE,
+  type Route,
+  type Stop,
 } from '../domain/models';
 import { groupRouteVariants } from '../domain/route-variants';
 import { completeSteps, mapInSteps, type Steps } from '../domain/steps';
@@ -210,7 +211,7 @@ export function unpackRoute(
     operatorId: routes.operatorIds[index] ?? feedId,
     number: routes.numbers[index] ?? '',
     direction: routes.directions[index] ?? 'out',
-    serviceType: routes.serviceTypes[index] ?? '1',
+    serviceType: routes.serviceTypes[index] ?? REGULAR_SERVICE_TYPE,
     feedRouteId: routes.feedRouteIds[index] ?? '',
     feedLineId: routes.feedLineIds[index] || undefined,
     region: routes.regions[index] ?? null,

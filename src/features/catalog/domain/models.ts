@@ -10,6 +10,10 @@ export type FeedId = (typeof FEED_IDS)[number];
 
 export type Direction = 'out' | 'in';
 
+export const REGULAR_SERVICE_TYPE = '1';
+/** For the feeds that do not number their special services. */
+export const SPECIAL_SERVICE_TYPE = '2';
+
 export type MinibusRegion = 'HKI' | 'KLN' | 'NT';
 
 export interface Stop extends Coordinates {
@@ -31,7 +35,7 @@ export interface Route {
   readonly operatorId: OperatorId;
   readonly number: string;
   readonly direction: Direction;
-  /** `1` is the regular service; any other value is a special one. */
+  /** Any value but {@link REGULAR_SERVICE_TYPE} is a special service. */
   readonly serviceType: string;
   /** How the ETA feed names the route: a minibus route id, else the number. */
   readonly feedRouteId: string;

@@ -6,10 +6,9 @@ import {
   createTestCatalog,
   getTestPosition,
 } from '../../../../tests/support/create-test-catalog';
-import { getCoordOffsets } from './polyline';
+import { getCoordOffsets, getPositionAtOffset } from './polyline';
 import {
   createRoutePath,
-  getPositionAtOffset,
   getRoutePath,
   sliceRoutePath,
 } from './route-geometry';

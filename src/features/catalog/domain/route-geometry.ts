@@ -10,8 +10,6 @@ import { createPolyline, type Polyline, slicePolyline } from './polyline';
 import { alignStopsToShape } from './shape-alignment';
 import type { StopPositions } from './stop-alignment';
 
-export { getPositionAtOffset } from './polyline';
-
 /** The line that a route follows from its first stop to its last. */
 export interface RoutePath extends Polyline {
   /** One non-decreasing offset for each stop index, starting at 0. */

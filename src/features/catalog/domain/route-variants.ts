@@ -2,7 +2,7 @@ import { getDistanceMeters } from '@/core/geo/coordinates';
 
 import type { Catalog } from './catalog';
 import { compareStrings, groupByKey } from './collections';
-import type { Direction, Route } from './models';
+import { type Direction, REGULAR_SERVICE_TYPE, type Route } from './models';
 import { compareRouteNumbers } from './route-search';
 
 /** The arrival and departure stops of one terminus can be this far apart. */
@@ -15,7 +15,8 @@ type StopSource = Pick<Catalog, 'getStop'>;
 /** The regular service first. The id makes the order total. */
 function compareVariants(first: Route, second: Route): number {
   return (
-    Number(second.serviceType === '1') - Number(first.serviceType === '1') ||
+    Number(second.serviceType === REGULAR_SERVICE_TYPE) -
+      Number(first.serviceType === REGULAR_SERVICE_TYPE) ||
     compareStrings(first.id, second.id)
   );
 }

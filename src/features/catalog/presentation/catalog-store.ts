@@ -5,6 +5,7 @@ import type { DeviceStore } from '@/core/device/device-store';
 import type { StorageError } from '@/core/storage/stored-value';
 import type { ClockStore } from '@/core/time/clock-store';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time/durations';
+import { getRetryDelayMs } from '@/core/time/retry-delay';
 
 import type { Catalog } from '../domain/catalog';
 import type { CatalogRepository } from '../domain/catalog-repository';
@@ -13,8 +14,7 @@ import { FEED_IDS, type FeedId } from '../domain/models';
 /** Lets the first screen and its ETA requests finish before a refresh. */
 const START_DELAY_MS = 3 * SECOND_MS;
 const CHECK_INTERVAL_MS = MINUTE_MS;
-const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS] as const;
-const MAX_RETRY_DELAY_MS = 2 * HOUR_MS;
+const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS, 2 * HOUR_MS];
 
 export interface CatalogState {
   readonly catalog: Catalog;
@@ -48,8 +48,7 @@ interface FeedFailure {
 
 function isRetryDue(failure: FeedFailure | undefined, nowMs: number): boolean {
   if (failure === undefined) return true;
-  const delayMs =
-    RETRY_DELAYS_MS[failure.failureCount - 1] ?? MAX_RETRY_DELAY_MS;
+  const delayMs = getRetryDelayMs(RETRY_DELAYS_MS, failure.failureCount);
   // The absolute value keeps a clock that is set back from blocking retries.
   return Math.abs(nowMs - failure.failedAtMs) >= delayMs;
 }

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/core/geo/coordinates';
-import { getPositionAtOffset } from '@/features/catalog/domain/route-geometry';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
 import type { JourneyLeg } from '@/features/journeys/domain/models';
 
 import { getRemainingStops, type LegStop } from './leg-path';

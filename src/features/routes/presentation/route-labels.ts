@@ -1,6 +1,9 @@
 import { commonMessages } from '@/core/i18n/common-messages';
 import type { Language } from '@/core/i18n/language';
-import type { Route } from '@/features/catalog/domain/models';
+import {
+  REGULAR_SERVICE_TYPE,
+  type Route,
+} from '@/features/catalog/domain/models';
 import { catalogMessages } from '@/features/catalog/presentation/i18n';
 
 import { scheduleMessages, serviceMessages } from './i18n';
@@ -10,7 +13,9 @@ const SUNDAY = 0;
 /** Returns a label such as "Regular · Circular · Kowloon". */
 export function describeService(route: Route, language: Language): string {
   const t = serviceMessages[language];
-  const parts = [route.serviceType === '1' ? t.regular : t.special];
+  const parts = [
+    route.serviceType === REGULAR_SERVICE_TYPE ? t.regular : t.special,
+  ];
   if (route.isCircular) parts.push(t.circular);
   if (route.region) parts.push(catalogMessages[language].regions[route.region]);
   return parts.join(' · ');

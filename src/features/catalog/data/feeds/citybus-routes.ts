@@ -1,8 +1,11 @@
-import type { Direction, Route } from '../../domain/models';
+import {
+  type Direction,
+  REGULAR_SERVICE_TYPE,
+  type Route,
+} from '../../domain/models';
 import {
   isCircularRoute,
   orientNames,
-  REGULAR_SERVICE_TYPE,
   type TerminusNames,
 } from './route-assembly';
 

@@ -3,7 +3,11 @@ import { err, ok } from 'neverthrow';
 import type { Coordinates } from '@/core/geo/coordinates';
 
 import { groupByKey } from '../../domain/collections';
-import type { FeedNetwork, Route } from '../../domain/models';
+import {
+  type FeedNetwork,
+  REGULAR_SERVICE_TYPE,
+  type Route,
+} from '../../domain/models';
 import type { Steps } from '../../domain/steps';
 import type {
   CatalogFeed,
@@ -30,11 +34,7 @@ import {
   type MinibusChangeIndex,
 } from './minibus-revisions';
 import { mergeStops } from './network-assembly';
-import {
-  isCircularRoute,
-  orderStopIds,
-  REGULAR_SERVICE_TYPE,
-} from './route-assembly';
+import { isCircularRoute, orderStopIds } from './route-assembly';
 import { runInSlices } from './run-in-slices';
 
 /** This host answers a burst with 403. */

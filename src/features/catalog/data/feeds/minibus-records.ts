@@ -5,7 +5,13 @@ import { parseJson, parseRows } from '@/core/http/parse-response';
 import type { LocalizedText } from '@/core/i18n/language';
 
 import { createStopId, getFeedStopId } from '../../domain/identifiers';
-import type { HeadwayBand, MinibusRegion, Route } from '../../domain/models';
+import {
+  type HeadwayBand,
+  type MinibusRegion,
+  REGULAR_SERVICE_TYPE,
+  type Route,
+  SPECIAL_SERVICE_TYPE,
+} from '../../domain/models';
 import {
   fetchListText,
   fetchRecord,
@@ -26,11 +32,7 @@ import {
   textSchema,
 } from './feed-schemas';
 import { mapMinibusHeadways } from './minibus-headways';
-import {
-  REGULAR_SERVICE_TYPE,
-  type SequencedStop,
-  SPECIAL_SERVICE_TYPE,
-} from './route-assembly';
+import { getMinibusDirection, type SequencedStop } from './route-assembly';
 
 const REGIONS: readonly MinibusRegion[] = ['HKI', 'KLN', 'NT'];
 
@@ -99,7 +101,7 @@ function mapRouteRow(row: InferType<typeof routeRowSchema>): MinibusListing[] {
         id: `gmb-${row.route_id}-${direction.route_seq}`,
         operatorId: 'gmb',
         number: row.route_code,
-        direction: direction.route_seq === 1 ? 'out' : 'in',
+        direction: getMinibusDirection(direction.route_seq),
         serviceType: isRegular ? REGULAR_SERVICE_TYPE : SPECIAL_SERVICE_TYPE,
         feedRouteId: row.route_id,
         region: row.region,

@@ -4,7 +4,13 @@ import { type InferType, object, string } from 'yup';
 
 import { groupByKey } from '../../domain/collections';
 import { createStopId } from '../../domain/identifiers';
-import type { Direction, Route, Stop } from '../../domain/models';
+import {
+  type Direction,
+  REGULAR_SERVICE_TYPE,
+  type Route,
+  SPECIAL_SERVICE_TYPE,
+  type Stop,
+} from '../../domain/models';
 import type {
   CatalogFeed,
   FeedConnection,
@@ -27,9 +33,7 @@ import {
   DIRECTION_BY_BOUND,
   isCircularRoute,
   orientNames,
-  REGULAR_SERVICE_TYPE,
   type SequencedStop,
-  SPECIAL_SERVICE_TYPE,
   type TerminusNames,
 } from './route-assembly';
 

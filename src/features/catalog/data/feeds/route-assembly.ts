@@ -13,8 +13,10 @@ export const BOUNDS = ['O', 'I'] as const;
 
 export const DIRECTION_BY_BOUND = { O: 'out', I: 'in' } as const;
 
-export const REGULAR_SERVICE_TYPE = '1';
-export const SPECIAL_SERVICE_TYPE = '2';
+/** Maps the minibus feed's `route_seq`, which is 1 or 2. */
+export function getMinibusDirection(routeSequence: number): Direction {
+  return routeSequence === 1 ? 'out' : 'in';
+}
 
 /** Returns the id that stands for a stop whose row is invalid or absent. */
 export function getUnknownStopId(feedId: FeedId): string {

@@ -5,7 +5,7 @@ import { type Coordinates, getDistanceMeters } from '@/core/geo/coordinates';
 import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
 import { navigateBack } from '@/core/navigation/navigate-back';
-import { getPositionAtOffset } from '@/features/catalog/domain/route-geometry';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { useLocationStore } from '@/features/location/presentation/location-context';
 import { PointPicker } from '@/features/map/presentation/components/point-picker';

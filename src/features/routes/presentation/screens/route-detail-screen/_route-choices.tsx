@@ -12,7 +12,11 @@ import { commonMessages } from '@/core/i18n/common-messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
-import type { Route, RouteGroup } from '@/features/catalog/domain/models';
+import {
+  REGULAR_SERVICE_TYPE,
+  type Route,
+  type RouteGroup,
+} from '@/features/catalog/domain/models';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { formatRouteDestination } from '@/features/catalog/presentation/catalog-labels';
 import { catalogMessages } from '@/features/catalog/presentation/i18n';
@@ -108,7 +112,7 @@ export function RouteChoices({
           />
         )}
       </View>
-      {route.serviceType !== '1' && (
+      {route.serviceType !== REGULAR_SERVICE_TYPE && (
         <AppText variant="secondary" maxScale={1.3} style={styles.service}>
           {describeService(route, language)}
         </AppText>

@@ -5,10 +5,8 @@ import { useClock } from '@/core/time/use-clock';
 import { findBusPositions } from '@/features/arrivals/domain/bus-positions';
 import { useArrivalsList } from '@/features/arrivals/presentation/use-arrivals';
 import type { StopVisit } from '@/features/catalog/domain/models';
-import {
-  getPositionAtOffset,
-  type RoutePath,
-} from '@/features/catalog/domain/route-geometry';
+import { getPositionAtOffset } from '@/features/catalog/domain/polyline';
+import type { RoutePath } from '@/features/catalog/domain/route-geometry';
 
 /** Citybus and minibus feeds need a request for each stop. */
 const POLLED_STOP_COUNT = 7;
