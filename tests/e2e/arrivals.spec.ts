@@ -6,8 +6,8 @@ import {
   WORST_CASE,
 } from './support/preview';
 
-const getChips = (page) =>
-  page.getByTestId('countdown-chip').filter({ visible: true });
+/** A role query omits the chips of a covered screen, which do not tick. */
+const getChips = (page) => page.getByRole('timer');
 
 test('a first launch leads to a ticking countdown', async ({ page }) => {
   await openApp(page, '/', { onboarding: undefined });
@@ -59,7 +59,7 @@ test.describe('at 200% text on the smallest phone', () => {
     ['Nearby', '/nearby', { locale: 'zh-Hant', colorScheme: 'dark' }, /\d秒/],
     ['failing Nearby', '/nearby', { feed: 'refusing' }, /times unavailable/],
     ['empty Nearby', '/nearby', { lat: 22.2536, lng: 113.8628 }, /No stops/],
-    ['Search', '/search', { query: '101' }, 'Citybus'],
+    ['Search', '/search', { query: '104' }, 'Citybus'],
     ['empty Search', '/search', {}, 'Which route?'],
     ['Route Detail', '/route/kmb-104-in-1', {}, /\dm \d\ds/],
     ['a missing route', '/route/kmb-0-out-1', {}, /isn’t available/],
