@@ -240,7 +240,7 @@ describe('the recorded Citybus replies', () => {
 
     it('join the halves of the known circular routes only', () => {
       const expectedNumbers = `
-        11 110 12 14 1M 22D 22M 25 25A 26 27 314 48 4X
+        11 110 12 14 1M 22D 22M 25 25A 26 27 48 4X
         595 701 701A 701S 702B 720 720P 722 76 78 796S 797 82S
         82X 85 85A 94A 95C H2K N796 N8 N8P NA21
       `;
