@@ -140,6 +140,32 @@ describe('when one operator fails', () => {
   });
 });
 
+describe('when every operator fails', () => {
+  const renderOutage = () =>
+    renderWithEtas(
+      [300],
+      createOptions(({ dependencies }) =>
+        dependencies.etaFeeds.setMode('unreachable')
+      )
+    );
+
+  it('says that there are no live times', async () => {
+    await renderOutage();
+    expect(
+      screen.getByText('Can’t get live times right now')
+    ).toBeOnTheScreen();
+  });
+
+  it('recovers at once on Try again', async () => {
+    const { dependencies } = await renderOutage();
+    dependencies.etaFeeds.setMode('normal');
+    fireEvent.press(screen.getByText('Try again'));
+    await advanceTime(0);
+    expect(getChipTexts()).toEqual(['5m 00s', '5m 00s']);
+    expect(screen.queryByText('Try again')).toBeNull();
+  });
+});
+
 it('does not call a timeout "No scheduled departures"', async () => {
   await renderWithEtas(
     [300],

@@ -28,6 +28,8 @@ interface PollerOptions {
   readonly sender: RequestSender;
   readonly deviceStore: DeviceStore;
   readonly getCatalog: () => Catalog;
+  /** Receives the requests of the watched targets, due or not. */
+  readonly onPoll: (requests: readonly EtaRequest[]) => void;
 }
 
 interface Watch {
@@ -39,6 +41,7 @@ export function createPoller({
   sender,
   deviceStore,
   getCatalog,
+  onPoll,
 }: PollerOptions): Poller {
   const watches = new Set<Watch>();
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
@@ -100,6 +103,7 @@ export function createPoller({
       (request) => !sender.isPending(request)
     );
     schedulePoll(Math.min(...idleRequests.map(sender.getDelayMs)));
+    onPoll(requests);
   }
 
   return {
@@ -116,7 +120,7 @@ export function createPoller({
       return () => {
         clearTimeout(visibilityTimer);
         watches.delete(watch);
-        if (watches.size === 0) clearTimeout(pollTimer);
+        if (watches.size === 0) pollDueRequests();
       };
     },
 

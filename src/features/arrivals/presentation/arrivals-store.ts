@@ -20,7 +20,12 @@ import {
 } from '../domain/backoff';
 import { isStale } from '../domain/countdown';
 import { createEtaCache } from '../domain/eta-cache';
-import type { EtaFeeds, EtaScope, RouteVisit } from '../domain/eta-feed';
+import type {
+  EtaFeeds,
+  EtaRequest,
+  EtaScope,
+  RouteVisit,
+} from '../domain/eta-feed';
 import { selectLegEtas } from '../domain/leg-etas';
 import { mergeArrivals } from '../domain/merge-arrivals';
 import type { Arrivals, ArrivalTarget } from '../domain/models';
@@ -39,6 +44,8 @@ const PRUNE_INTERVAL_MS = MINUTE_MS;
 export interface ArrivalsState {
   /** Changes whenever the result of `getArrivals` can have changed. */
   readonly revision: number;
+  /** Whether the request of every watched target is failing. */
+  readonly isOutage: boolean;
   /** Reads the cache and sends nothing. Returns a new object each time. */
   readonly getArrivals: (target: ArrivalTarget) => Arrivals;
   /** Polls `targets` in the foreground. Returns the function that stops. */
@@ -109,7 +116,19 @@ export function createArrivalsStore({
     getLanguage: () => settingsStore.getState().language,
     onSettled: handleRequestSettled,
   });
-  const poller = createPoller({ sender, deviceStore, getCatalog });
+  const poller = createPoller({
+    sender,
+    deviceStore,
+    getCatalog,
+    onPoll: updateOutage,
+  });
+
+  function updateOutage(requests: readonly EtaRequest[]): void {
+    const isOutage =
+      requests.length > 0 &&
+      requests.every(({ visit }) => getVisitStatus(visit) === 'unavailable');
+    if (isOutage !== store.getState().isOutage) store.setState({ isOutage });
+  }
 
   function publishChange(): void {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
@@ -165,6 +184,7 @@ export function createArrivalsStore({
 
   const store: ArrivalsStore = createStore<ArrivalsState>()(() => ({
     revision: 0,
+    isOutage: false,
     getArrivals,
     watchTargets: poller.watchTargets,
 

@@ -21,6 +21,7 @@ export const arrivalsMessages = defineMessages({
     nextStart: (day: string, time: string) => `Starts ${day} at ${time}`,
     today: 'today',
     tomorrow: 'tomorrow',
+    outageTitle: 'Can’t get live times right now',
     offline: 'No times while offline',
     unavailable: (operators: string) => `${operators} times unavailable`,
     laterBuses: (minutes: readonly number[]) =>
@@ -40,6 +41,7 @@ export const arrivalsMessages = defineMessages({
     nextStart: (day, time) => `${day} ${time} 開出`,
     today: '今日',
     tomorrow: '明日',
+    outageTitle: '暫時無法更新到站時間',
     offline: '離線時無法取得到站時間',
     unavailable: (operators) => `暫時無法取得${operators}到站時間`,
     laterBuses: (minutes) => `其後 ${minutes.join('、')} 分鐘`,
@@ -58,6 +60,7 @@ export const arrivalsMessages = defineMessages({
     nextStart: (day, time) => `${day} ${time} 发车`,
     today: '今天',
     tomorrow: '明天',
+    outageTitle: '暂时无法更新到站时间',
     offline: '离线时无法获取到站时间',
     unavailable: (operators) => `暂时无法获取${operators}到站时间`,
     laterBuses: (minutes) => `之后 ${minutes.join('、')} 分钟`,

@@ -59,8 +59,3 @@ export function useArrivals(
   const [arrivals] = useArrivalsList(target === null ? [] : [target], options);
   return arrivals ?? PENDING_ARRIVALS;
 }
-
-/** Returns the action for pull to refresh and "Try again". */
-export function useRefreshArrivals(): () => Promise<void> {
-  return useArrivalsContext().arrivalsStore.getState().refreshVisible;
-}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useRefreshArrivals } from './use-arrivals';
+import { useArrivalsContext } from './arrivals-context';
 
 interface PullToRefreshProps {
   readonly refreshing: boolean;
@@ -9,13 +9,13 @@ interface PullToRefreshProps {
 
 /** Returns the props that make a list refresh its visible arrivals. */
 export function usePullToRefresh(): PullToRefreshProps {
-  const refreshArrivals = useRefreshArrivals();
+  const { refreshVisible } = useArrivalsContext().arrivalsStore.getState();
   const [isRefreshing, setIsRefreshing] = useState(false);
   return {
     refreshing: isRefreshing,
     onRefresh: () => {
       setIsRefreshing(true);
-      void refreshArrivals().then(() => setIsRefreshing(false));
+      void refreshVisible().then(() => setIsRefreshing(false));
     },
   };
 }

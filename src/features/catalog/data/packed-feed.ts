@@ -20,7 +20,7 @@ import { completeSteps, mapInSteps, type Steps } from '../domain/steps';
 import { estimateStopHeadings } from '../domain/stop-headings';
 import { decodeTimetable, encodeTimetable } from './timetable-codec';
 
-export const PACKED_FEED_VERSION = 3;
+export const PACKED_FEED_VERSION = 1;
 
 export const MICRODEGREES_PER_DEGREE = 1e6;
 

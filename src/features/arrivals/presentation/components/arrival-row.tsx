@@ -8,6 +8,7 @@ import {
   useIsVisible,
   type VisibleIndexes,
 } from '@/core/react/visible-indexes';
+import { useTheme } from '@/core/theme/theme';
 import { useClock } from '@/core/time/use-clock';
 import { getVisitDestName } from '@/features/catalog/domain/route-visits';
 import { describeRouteGroup } from '@/features/catalog/presentation/catalog-labels';
@@ -57,6 +58,7 @@ export const ArrivalRow = memo(function ArrivalRow({
   showsLaterBuses = false,
 }: ArrivalRowProps): ReactNode {
   const language = useLanguage();
+  const chipSize = useTheme().isNarrow ? 'small' : 'medium';
   const isVisible = useIsVisible(visibleIndexes, index);
   const arrivals = useArrivals(visit, { scope: 'stop', isVisible });
   const etas = useUpcomingEtas(arrivals).slice(0, showsLaterBuses ? 3 : 1);
@@ -76,9 +78,9 @@ export const ArrivalRow = memo(function ArrivalRow({
       onPress={() => router.navigate(hrefs.route(route.id, visit.stopIndex))}
       trailing={
         nextEta ? (
-          <CountdownChip eta={nextEta} />
+          <CountdownChip eta={nextEta} size={chipSize} />
         ) : (
-          note === null && <ChipSkeleton />
+          note === null && <ChipSkeleton size={chipSize} />
         )
       }
     >

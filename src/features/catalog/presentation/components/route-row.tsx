@@ -37,12 +37,13 @@ export function RouteRow({
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
+const useStyles = createStyles(({ isLargeText, isNarrow }) => ({
   row: {
     flexDirection: isLargeText ? 'column' : 'row',
     alignItems: isLargeText ? 'flex-start' : 'center',
     gap: isLargeText ? spacing.xs : spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: isNarrow ? spacing.sm : spacing.lg,
     paddingVertical: isLargeText ? spacing.md : 10,
   },
   text: isLargeText ? { alignSelf: 'stretch' } : { flex: 1 },

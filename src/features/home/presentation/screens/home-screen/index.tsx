@@ -9,13 +9,13 @@ import { type ReactNode, useMemo } from 'react';
 
 import { EmptyState } from '@/core/components/empty-state';
 import { IconButton } from '@/core/components/icon-button';
-import { OfflineBanner } from '@/core/components/offline-banner';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
 import { useVisibleIndexes } from '@/core/react/visible-indexes';
+import { ConnectionBanner } from '@/features/arrivals/presentation/components/connection-banner';
 import { usePullToRefresh } from '@/features/arrivals/presentation/use-pull-to-refresh';
 import { MissingOperatorsBanner } from '@/features/catalog/presentation/components/missing-operators-banner';
 import { ReorderJourneysButton } from '@/features/journeys/presentation/components/reorder-journeys-button';
@@ -95,7 +95,7 @@ export function HomeScreen(): ReactNode {
         contentContainerStyle={SCREEN_CONTENT_STYLE}
         ListHeaderComponent={
           <>
-            <OfflineBanner />
+            <ConnectionBanner />
             <MissingOperatorsBanner />
             {journeys.length === 0 && <NoJourneysCard />}
           </>

@@ -8,11 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/core/components/banner';
 import { Button } from '@/core/components/button';
 import { CardSegment } from '@/core/components/card';
-import { OfflineBanner } from '@/core/components/offline-banner';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
 import { useMessages } from '@/core/i18n/use-messages';
 import { spacing } from '@/core/theme/tokens';
+import { ConnectionBanner } from '@/features/arrivals/presentation/components/connection-banner';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { MissingOperatorsBanner } from '@/features/catalog/presentation/components/missing-operators-banner';
 
@@ -112,7 +112,7 @@ export function LegsStep({
 
   const header = (
     <View>
-      <OfflineBanner />
+      <ConnectionBanner />
       <MissingOperatorsBanner />
       <View style={styles.cards}>
         {removedLeg && <RepairBanner brokenLeg={removedLeg} />}

@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';
-import { OfflineBanner } from '@/core/components/offline-banner';
 import { SheetScrollView } from '@/core/components/sheet';
 import { useMessages } from '@/core/i18n/use-messages';
 import { navigateBack } from '@/core/navigation/navigate-back';
 import { spacing } from '@/core/theme/tokens';
+import { ConnectionBanner } from '@/features/arrivals/presentation/components/connection-banner';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { MissingOperatorsBanner } from '@/features/catalog/presentation/components/missing-operators-banner';
 import { useLocationStore } from '@/features/location/presentation/location-context';
@@ -85,7 +85,7 @@ function JourneyDetail({
     >
       <SheetScrollView>
         <JourneyTimeline journey={journey}>
-          <OfflineBanner />
+          <ConnectionBanner />
           {!isInCatalog && <MissingOperatorsBanner />}
           {brokenLeg && (
             <View style={styles.banner}>

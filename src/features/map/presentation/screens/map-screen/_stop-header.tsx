@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { IconButton } from '@/core/components/icon-button';
-import { OfflineBanner } from '@/core/components/offline-banner';
 import { getDistanceMeters } from '@/core/geo/coordinates';
 import { getWalkingMinutes } from '@/core/geo/walking';
 import { commonMessages } from '@/core/i18n/common-messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { spacing } from '@/core/theme/tokens';
+import { ConnectionBanner } from '@/features/arrivals/presentation/components/connection-banner';
 import type { StopGroup } from '@/features/catalog/domain/models';
 import { useLocationStore } from '@/features/location/presentation/location-context';
 
@@ -60,7 +60,7 @@ export function StopHeader({ stopGroup, onClose }: StopHeaderProps): ReactNode {
           onPress={onClose}
         />
       </View>
-      <OfflineBanner />
+      <ConnectionBanner />
     </View>
   );
 }

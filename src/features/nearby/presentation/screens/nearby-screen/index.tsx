@@ -6,13 +6,13 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Button } from '@/core/components/button';
 import { CardSegment } from '@/core/components/card';
 import { IconButton } from '@/core/components/icon-button';
-import { OfflineBanner } from '@/core/components/offline-banner';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
 import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
 import { useVisibleIndexes } from '@/core/react/visible-indexes';
 import { ArrivalRow } from '@/features/arrivals/presentation/components/arrival-row';
+import { ConnectionBanner } from '@/features/arrivals/presentation/components/connection-banner';
 import { usePullToRefresh } from '@/features/arrivals/presentation/use-pull-to-refresh';
 import { MissingOperatorsBanner } from '@/features/catalog/presentation/components/missing-operators-banner';
 
@@ -95,7 +95,7 @@ function NearbyList({
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListHeaderComponent={
         <>
-          <OfflineBanner />
+          <ConnectionBanner />
           <MissingOperatorsBanner />
           {nearby && <NearbySummary radiusMeters={nearby.radiusMeters} />}
         </>

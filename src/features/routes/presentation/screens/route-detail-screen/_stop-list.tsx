@@ -3,11 +3,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/core/components/card';
-import { OfflineBanner } from '@/core/components/offline-banner';
 import { BottomInset } from '@/core/components/screen';
 import { useVisibleIndexes } from '@/core/react/visible-indexes';
 import { useTheme } from '@/core/theme/theme';
 import { radius, spacing } from '@/core/theme/tokens';
+import { ConnectionBanner } from '@/features/arrivals/presentation/components/connection-banner';
 import { usePullToRefresh } from '@/features/arrivals/presentation/use-pull-to-refresh';
 import type { Route, StopVisit } from '@/features/catalog/domain/models';
 import { listRouteVisits } from '@/features/catalog/domain/route-visits';
@@ -44,7 +44,7 @@ export function StopList({
   return (
     <>
       <View style={styles.banner}>
-        <OfflineBanner />
+        <ConnectionBanner />
       </View>
       <View style={styles.list}>
         <FlashList
