@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
 import type { BasemapFiles } from '@/features/map/domain/basemap-files';
 import type { MapServices } from '@/features/map/presentation/map-context';
 
@@ -10,8 +7,8 @@ const FILES: BasemapFiles = {
 };
 
 /** Draws nothing. Tests read its props and call its listeners. */
-export function FakeMapRenderer(): ReactNode {
-  return <View testID="map" />;
+export function FakeMapRenderer(): null {
+  return null;
 }
 
 export function createFakeMap(files: BasemapFiles = FILES): MapServices {
