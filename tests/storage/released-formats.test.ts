@@ -1,7 +1,10 @@
+import fc from 'fast-check';
+
 import { createStores } from '@/composition/create-stores';
 import { startStores } from '@/composition/store-lifecycle';
 
 import { createFakeDependencies } from '../../dev/create-fake-dependencies';
+import { jsonMutationArbitrary, mutateJson } from '../support/json-mutation';
 // What a phone holds after using each feature. Never edit a released file.
 import release1 from './release-1.0.0.json';
 
@@ -71,3 +74,25 @@ describe.each(Object.keys(release1))('with %s truncated', (key) => {
     );
   });
 });
+
+it.each(Object.keys(release1))(
+  'keeps every other value when any field of %s is replaced',
+  (key) =>
+    fc.assert(
+      fc.asyncProperty(jsonMutationArbitrary, async (mutation) => {
+        const { storage } = await openStorage({
+          ...releaseTexts,
+          [key]: mutateJson(releaseTexts[key], mutation),
+        });
+        await jest.advanceTimersByTimeAsync(5_000);
+        stopStores();
+        const otherKeys = Object.keys(release1).filter(
+          (other) => other !== key
+        );
+        expect([...storage.items.keys()]).toEqual(
+          expect.arrayContaining(otherKeys)
+        );
+      }),
+      { seed: 1, numRuns: 40 }
+    )
+);
