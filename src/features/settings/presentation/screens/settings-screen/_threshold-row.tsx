@@ -98,5 +98,5 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.background,
   },
-  value: { minWidth: 64, flexShrink: 1, textAlign: 'center' },
+  value: { minWidth: 56, flexShrink: 1, textAlign: 'center' },
 }));
