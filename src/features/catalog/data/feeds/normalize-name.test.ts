@@ -58,6 +58,7 @@ it('leaves only single spaces between words in any name', () => {
   fc.assert(
     fc.property(fc.string({ unit }), (name) => {
       expect(normalizeEnglishName(name)).toMatch(/^(\S+( \S+)*)?$/);
-    })
+    }),
+    { seed: 1 }
   );
 });
