@@ -40,7 +40,17 @@ const layerZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'dev/public', 'ios', 'android'] },
+  {
+    ignores: [
+      '**/dist',
+      '**/.expo',
+      '.cache',
+      'coverage',
+      'dev/public',
+      'ios',
+      'android',
+    ],
+  },
   expoConfig,
   prettierConfig,
   {
