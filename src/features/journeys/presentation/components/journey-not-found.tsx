@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/core/components/empty-state';
-import { Screen, SCREEN_CONTENT_STYLE } from '@/core/components/screen';
-import { ScreenHeader } from '@/core/components/screen-header';
+import { ScrollScreen } from '@/core/components/scroll-screen';
 import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
-import { navigateBack } from '@/core/navigation/navigate-back';
 
 import { journeyMessages } from '../i18n';
 
@@ -16,18 +13,15 @@ import { journeyMessages } from '../i18n';
 export function JourneyNotFound(): ReactNode {
   const t = useMessages(journeyMessages);
   return (
-    <Screen>
-      <ScreenHeader title={t.journey} onBack={navigateBack} />
-      <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-        <EmptyState
-          glyph={RouteOff}
-          title={t.notFoundTitle}
-          message={t.notFoundMessage}
-          actions={[
-            { label: t.goHome, onPress: () => router.dismissTo(hrefs.home) },
-          ]}
-        />
-      </ScrollView>
-    </Screen>
+    <ScrollScreen title={t.journey}>
+      <EmptyState
+        glyph={RouteOff}
+        title={t.notFoundTitle}
+        message={t.notFoundMessage}
+        actions={[
+          { label: t.goHome, onPress: () => router.dismissTo(hrefs.home) },
+        ]}
+      />
+    </ScrollScreen>
   );
 }

@@ -1,18 +1,11 @@
 import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/core/components/empty-state';
-import {
-  BottomInset,
-  Screen,
-  SCREEN_CONTENT_STYLE,
-} from '@/core/components/screen';
-import { ScreenHeader } from '@/core/components/screen-header';
+import { ScrollScreen } from '@/core/components/scroll-screen';
 import { useMessages } from '@/core/i18n/use-messages';
 import { hrefs } from '@/core/navigation/hrefs';
-import { navigateBack } from '@/core/navigation/navigate-back';
 
 import { activeRideMessages } from './_i18n';
 
@@ -20,26 +13,22 @@ import { activeRideMessages } from './_i18n';
 export function NoRide(): ReactNode {
   const t = useMessages(activeRideMessages);
   return (
-    <Screen>
-      <ScreenHeader title={t.title} onBack={navigateBack} />
-      <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-        <EmptyState
-          glyph={Navigation}
-          title={t.noRideTitle}
-          message={t.noRideMessage}
-          actions={[
-            {
-              label: t.showJourneys,
-              onPress: () => router.dismissTo(hrefs.home),
-            },
-            {
-              label: t.searchRoute,
-              onPress: () => router.dismissTo(hrefs.search),
-            },
-          ]}
-        />
-        <BottomInset />
-      </ScrollView>
-    </Screen>
+    <ScrollScreen title={t.title}>
+      <EmptyState
+        glyph={Navigation}
+        title={t.noRideTitle}
+        message={t.noRideMessage}
+        actions={[
+          {
+            label: t.showJourneys,
+            onPress: () => router.dismissTo(hrefs.home),
+          },
+          {
+            label: t.searchRoute,
+            onPress: () => router.dismissTo(hrefs.search),
+          },
+        ]}
+      />
+    </ScrollScreen>
   );
 }

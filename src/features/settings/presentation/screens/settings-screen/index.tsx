@@ -1,19 +1,13 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider } from '@/core/components/card';
 import { Icon } from '@/core/components/icon';
 import { ListRow } from '@/core/components/list-row';
-import {
-  BottomInset,
-  Screen,
-  SCREEN_CONTENT_STYLE,
-} from '@/core/components/screen';
-import { ScreenHeader } from '@/core/components/screen-header';
+import { ScrollScreen } from '@/core/components/scroll-screen';
 import { useMessages } from '@/core/i18n/use-messages';
-import { navigateBack } from '@/core/navigation/navigate-back';
 import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
 
@@ -35,30 +29,26 @@ export function SettingsScreen({
   const t = useMessages(settingsMessages);
   const { colors } = useTheme();
   return (
-    <Screen>
-      <ScreenHeader title={t.title} onBack={navigateBack} />
-      <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-        <View style={styles.sections}>
-          <PromptSection onPlaySample={onPlaySample} />
-          <ColorSection />
-          <Card>
-            <LanguageRow />
-            <Divider />
-            <ListRow
-              title={t.about}
-              onPress={() => router.navigate('/about')}
-              trailing={
-                <Icon glyph={ChevronRight} color={colors.secondaryText} />
-              }
-            />
-          </Card>
-          <Card>
-            <ClearDataRow onClearSavedData={onClearSavedData} />
-          </Card>
-        </View>
-        <BottomInset />
-      </ScrollView>
-    </Screen>
+    <ScrollScreen title={t.title}>
+      <View style={styles.sections}>
+        <PromptSection onPlaySample={onPlaySample} />
+        <ColorSection />
+        <Card>
+          <LanguageRow />
+          <Divider />
+          <ListRow
+            title={t.about}
+            onPress={() => router.navigate('/about')}
+            trailing={
+              <Icon glyph={ChevronRight} color={colors.secondaryText} />
+            }
+          />
+        </Card>
+        <Card>
+          <ClearDataRow onClearSavedData={onClearSavedData} />
+        </Card>
+      </View>
+    </ScrollScreen>
   );
 }
 
