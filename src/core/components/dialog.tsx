@@ -1,13 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { commonMessages } from '../i18n/common-messages';
@@ -66,7 +59,7 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={styles.scrim}>
           <Pressable
             accessible={false}
             focusable={false}
@@ -109,7 +102,7 @@ export function Dialog({
               </ScrollView>
             </FloatingPanel>
           </SafeAreaView>
-        </KeyboardAvoidingView>
+        </View>
       </SafeAreaProvider>
     </Modal>
   );
