@@ -1,4 +1,5 @@
 import type { Catalog } from '@/features/catalog/domain/catalog';
+import { listEquivalentRouteIds } from '@/features/catalog/domain/route-visits';
 
 import type { ArrivalTarget, VisitEtas } from './models';
 
@@ -9,9 +10,11 @@ export function selectLegEtas(
   visitEtas: VisitEtas | undefined
 ): VisitEtas | undefined {
   if (!visitEtas || target.alightStopIndex === undefined) return visitEtas;
-  const routeIds = catalog
-    .getEquivalentVisits(target, target.alightStopIndex)
-    .map(({ routeId }) => routeId);
+  const routeIds = listEquivalentRouteIds(
+    catalog,
+    target,
+    target.alightStopIndex
+  );
   const etas = visitEtas.etas.filter(
     ({ variantRouteId }) =>
       variantRouteId === undefined || routeIds.includes(variantRouteId)

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useLanguage } from '@/core/i18n/use-messages';
 import { MINUTE_MS } from '@/core/time/durations';
 import { useClock } from '@/core/time/use-clock';
+import { listEquivalentRouteIds } from '@/features/catalog/domain/route-visits';
 import { getServiceStatus } from '@/features/catalog/domain/timetable';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { useSettingsStore } from '@/features/settings/presentation/settings-context';
@@ -58,9 +59,11 @@ export function useArrivalsNote(
 
   const nextStartText = useMemo(() => {
     if (emptyAtMs === null) return null;
-    const routeIds = catalog
-      .getEquivalentVisits(target, target.alightStopIndex)
-      .map(({ routeId }) => routeId);
+    const routeIds = listEquivalentRouteIds(
+      catalog,
+      target,
+      target.alightStopIndex
+    );
     const service = getServiceStatus(
       catalog,
       routeIds,

@@ -1,5 +1,6 @@
 import type { LocalizedText } from '@/core/i18n/language';
 
+import type { Catalog } from './catalog';
 import type { Route, StopVisit } from './models';
 
 /** Returns the calls of `route` in travel order. */
@@ -18,4 +19,15 @@ export function getVisitDestName(
 ): LocalizedText {
   const isReturning = stopIndex >= (route.returnStartIndex ?? Infinity);
   return isReturning ? route.originName : route.destName;
+}
+
+/** Returns the route id of each of {@link Catalog.getEquivalentVisits}. */
+export function listEquivalentRouteIds(
+  catalog: Pick<Catalog, 'getEquivalentVisits'>,
+  visit: StopVisit,
+  alightStopIndex?: number
+): string[] {
+  return catalog
+    .getEquivalentVisits(visit, alightStopIndex)
+    .map(({ routeId }) => routeId);
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/core/time/durations';
 import type { Arrivals, Eta } from '@/features/arrivals/domain/models';
 import type { Catalog } from '@/features/catalog/domain/catalog';
+import { listEquivalentRouteIds } from '@/features/catalog/domain/route-visits';
 import {
   getHeadway,
   getScheduledDepartures,
@@ -47,9 +48,7 @@ export function findScheduledEta({
 }: ScheduledEtaOptions): Eta | undefined {
   if (remark !== null || fetchedAt === null) return undefined;
   const target = getLegTarget(leg);
-  const routeIds = catalog
-    .getEquivalentVisits(target, leg.alightStopIndex)
-    .map(({ routeId }) => routeId);
+  const routeIds = listEquivalentRouteIds(catalog, target, leg.alightStopIndex);
   const lastEta = etas.at(-1);
   if (lastEta?.isFinalBus) return undefined;
   // No ETAs during service hours means that the timetable is not being run.

@@ -4,6 +4,7 @@ import { useClock } from '@/core/time/use-clock';
 import { getStopsAway } from '@/features/arrivals/domain/bus-positions';
 import { useArrivalsList } from '@/features/arrivals/presentation/use-arrivals';
 import type { StopVisit } from '@/features/catalog/domain/models';
+import { listEquivalentRouteIds } from '@/features/catalog/domain/route-visits';
 import { getHeadway } from '@/features/catalog/domain/timetable';
 import { useCatalog } from '@/features/catalog/presentation/catalog-context';
 import { formatFare } from '@/features/catalog/presentation/catalog-labels';
@@ -32,9 +33,7 @@ export function useStopFacts(visitsThroughStop: readonly StopVisit[]): string {
   );
   if (!visit) return '';
 
-  const routeIds = catalog
-    .getEquivalentVisits(visit)
-    .map(({ routeId }) => routeId);
+  const routeIds = listEquivalentRouteIds(catalog, visit);
   const fare = catalog.getFare(visit);
   const headway = getHeadway(catalog, routeIds, minuteMs);
   return [
