@@ -49,7 +49,8 @@ function LiveSummary({
   const styles = useStyles();
   const target = getLegTarget(leg);
   const etas = useUpcomingEtas(arrivals).slice(0, CHIP_SIZES.length);
-  const spokenParts = [useSpokenEtas(etas), useArrivalsNote(arrivals, target)];
+  const note = useArrivalsNote(arrivals, target);
+  const spokenParts = [useSpokenEtas(etas), note];
   return (
     <JourneyCardSummary
       journey={journey}
@@ -57,7 +58,7 @@ function LiveSummary({
       spokenStatus={spokenParts.filter(Boolean).join(', ')}
     >
       <View style={styles.chips}>
-        <EtaChips arrivals={arrivals} target={target} sizes={CHIP_SIZES} />
+        <EtaChips etas={etas} note={note} sizes={CHIP_SIZES} />
       </View>
     </JourneyCardSummary>
   );

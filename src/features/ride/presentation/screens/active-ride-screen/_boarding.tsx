@@ -7,7 +7,7 @@ import { commonMessages } from '@/core/i18n/common-messages';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
-import { EtaChips } from '@/features/arrivals/presentation/components/eta-chips';
+import { SpokenEtaChips } from '@/features/arrivals/presentation/components/eta-chips';
 import { useArrivals } from '@/features/arrivals/presentation/use-arrivals';
 import { getLegTarget } from '@/features/journeys/domain/journey-leg';
 import { getTransfer, isSameStop } from '@/features/journeys/domain/transfer';
@@ -38,8 +38,7 @@ function BoardStop({ status }: { readonly status: RideStatus }): ReactNode {
             : t.walk(common.distance(walkMeters))
         }
       />
-      <EtaChips
-        isSpoken
+      <SpokenEtaChips
         arrivals={arrivals}
         target={target}
         sizes={['large', 'small', 'small']}

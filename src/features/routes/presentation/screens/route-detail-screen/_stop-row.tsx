@@ -112,8 +112,8 @@ function StopSummary({
         <AppText variant="secondary">{t.lastStop}</AppText>
       ) : (
         <EtaChips
-          arrivals={arrivals}
-          target={visit}
+          etas={etas}
+          note={note}
           sizes={isSelected ? SELECTED_CHIP_SIZES : CHIP_SIZES}
         />
       )}

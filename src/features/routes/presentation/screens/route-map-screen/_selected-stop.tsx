@@ -9,7 +9,7 @@ import { IconButton } from '@/core/components/icon-button';
 import { useLanguage, useMessages } from '@/core/i18n/use-messages';
 import { useTheme } from '@/core/theme/theme';
 import { spacing } from '@/core/theme/tokens';
-import { EtaChips } from '@/features/arrivals/presentation/components/eta-chips';
+import { SpokenEtaChips } from '@/features/arrivals/presentation/components/eta-chips';
 import { useUpcomingEtas } from '@/features/arrivals/presentation/use-arrival-display';
 import { useArrivals } from '@/features/arrivals/presentation/use-arrivals';
 import type { StopVisit } from '@/features/catalog/domain/models';
@@ -82,12 +82,7 @@ export function SelectedStop({
       {isLast && !hasEtas ? (
         <AppText variant="secondary">{lastStop}</AppText>
       ) : (
-        <EtaChips
-          isSpoken
-          arrivals={arrivals}
-          target={visit}
-          sizes={CHIP_SIZES}
-        />
+        <SpokenEtaChips arrivals={arrivals} target={visit} sizes={CHIP_SIZES} />
       )}
       <View>
         <AppText variant="rowTitle" weight={500}>
