@@ -78,7 +78,7 @@ test.describe('at 200% text on the smallest phone', () => {
 
   test('the schedule keeps its layout', async ({ page }) => {
     await openApp(page, '/route/kmb-1A-out-1', WORST_CASE);
-    await page.getByRole('button', { name: 'Schedule' }).tap();
+    await page.getByRole('button', { name: 'Schedule', exact: true }).tap();
     await expect(page.getByText('First bus').first()).toBeVisible();
     await expectIntactLayout(page);
   });

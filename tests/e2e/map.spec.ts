@@ -68,6 +68,17 @@ async function getTop(locator) {
   return (await locator.boundingBox()).y;
 }
 
+/** Waits for the opening animation, during which a click can miss the handle. */
+async function expandSheet(page) {
+  const handle = getButton(page, 'Expand');
+  await expect(async () => {
+    const previousTop = await getTop(handle);
+    await page.waitForTimeout(500);
+    expect(await getTop(handle)).toBe(previousTop);
+  }).toPass();
+  await handle.click();
+}
+
 test(
   'draws streets and their names from the archive',
   FULL_NETWORK,
@@ -119,7 +130,7 @@ test(
     await openApp(page, '/map', { ...WORST_CASE, colorScheme: 'dark' });
 
     await tapCentralStop(page);
-    await getButton(page, 'Expand').click();
+    await expandSheet(page);
 
     await expect(getButton(page, 'Collapse')).toBeVisible();
     await expect(page.getByTestId('countdown-chip').first()).toBeVisible();
@@ -130,7 +141,7 @@ test(
 test('keeps the attribution above the expanded sheet', async ({ page }) => {
   await openApp(page, '/route/kmb-1A-out-1/map');
 
-  await getButton(page, 'Expand').click();
+  await expandSheet(page);
 
   const sheetTop = await getTop(getButton(page, 'Collapse'));
   const backButton = await getButton(page, 'Back').boundingBox();
